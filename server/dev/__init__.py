@@ -1,0 +1,1 @@
+"""Development entry points, which pass stand-ins to the real API and worker."""

@@ -1,0 +1,1 @@
+"""Tripoint's API server and worker."""

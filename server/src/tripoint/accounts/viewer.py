@@ -1,0 +1,106 @@
+"""Who is asking, and on which tier: the dependencies that routes use for access."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tripoint.accounts.sessions import SESSION_LIFETIME, decode_session_id
+from tripoint.accounts.tables import UserSession
+from tripoint.billing.tables import Entitlement, get_premium_end
+from tripoint.context import Context
+from tripoint.dependencies import get_context
+from tripoint.errors import ApiError
+from tripoint.live.changes import PRIVATE_TOPIC_PREFIX, publish_change
+
+SESSION_CACHE_TTL = timedelta(minutes=5)
+RENEWAL_INTERVAL = timedelta(days=1)
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+class InvalidSessionError(ApiError):
+    def __init__(self) -> None:
+        message = "the bearer token is missing, invalid or revoked"
+        super().__init__(
+            HTTPStatus.UNAUTHORIZED, "invalid_session", message, {"WWW-Authenticate": "Bearer"}
+        )
+
+
+@dataclass(frozen=True, slots=True)
+class AuthenticatedUser:
+    user_id: UUID
+    session_id: UUID
+    premium_ends_at: datetime | None
+
+
+@dataclass(frozen=True, slots=True)
+class Viewer:
+    user: AuthenticatedUser | None
+    is_premium: bool
+
+
+async def get_viewer(
+    request: Request,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> Viewer:
+    if credentials is None:
+        return Viewer(user=None, is_premium=False)
+    context = await get_context(request)
+    user = await authenticate_token(context, credentials.credentials)
+    ends_at = user.premium_ends_at
+    return Viewer(user, is_premium=ends_at is not None and context.services.clock.now() < ends_at)
+
+
+ViewerDependency = Annotated[Viewer, Depends(get_viewer)]
+"""Accepts a request without a token. An invalid token is a 401."""
+
+
+async def require_user(viewer: ViewerDependency) -> AuthenticatedUser:
+    if viewer.user is None:
+        raise InvalidSessionError
+    return viewer.user
+
+
+UserDependency = Annotated[AuthenticatedUser, Depends(require_user)]
+
+
+async def evict_user_sessions(session: AsyncSession, user_id: UUID) -> None:
+    """Drop the user's cached sessions in every process. Call it before deleting their rows."""
+    session_ids = await session.exec(select(UserSession.id).where(UserSession.user_id == user_id))
+    for session_id in session_ids:
+        await publish_change(session, get_session_topic(session_id))
+
+
+def get_session_topic(session_id: UUID) -> str:
+    return f"{PRIVATE_TOPIC_PREFIX}session:{session_id}"
+
+
+async def authenticate_token(context: Context, token: str) -> AuthenticatedUser:
+    session_id = decode_session_id(context.settings, token)
+    if session_id is None:
+        raise InvalidSessionError
+    return await context.cache.get_or_build(
+        ("session", session_id),
+        [get_session_topic(session_id)],
+        SESSION_CACHE_TTL,
+        lambda: load_and_renew_session(context, session_id),
+    )
+
+
+async def load_and_renew_session(context: Context, session_id: UUID) -> AuthenticatedUser:
+    now = context.services.clock.now()
+    async with context.begin_transaction() as session:
+        user_session = await session.get(UserSession, session_id)
+        if user_session is None or user_session.expires_at <= now:
+            raise InvalidSessionError
+        if user_session.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
+            user_session.expires_at = now + SESSION_LIFETIME
+        entitlement = await session.get(Entitlement, user_session.user_id)
+    return AuthenticatedUser(user_session.user_id, session_id, get_premium_end(entitlement))

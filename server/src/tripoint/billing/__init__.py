@@ -1,0 +1,1 @@
+"""Store purchases and the entitlement that they give."""

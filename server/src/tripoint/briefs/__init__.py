@@ -1,0 +1,1 @@
+"""Regional daily briefs, weekly digests and story analyses."""

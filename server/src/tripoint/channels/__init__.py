@@ -1,0 +1,1 @@
+"""The Live TV catalogue and its stream checks."""

@@ -1,0 +1,134 @@
+"""The operator's command line."""
+
+import asyncio
+from collections.abc import Awaitable, Callable, Iterable
+from pathlib import Path
+from typing import Annotated, Any, NoReturn, TypeVar
+
+import typer
+from pydantic import ValidationError
+from pydantic_core import to_json
+from sqlalchemy.exc import OperationalError
+
+from tripoint.app import create_app, serve_app
+from tripoint.context import Context, open_context
+from tripoint.ingestion.catalogue import FILE_PARSERS, IMPORTABLE_SOURCES
+from tripoint.ingestion.parsing import ParseError, ParseResult
+from tripoint.ingestion.polling import import_records
+from tripoint.ingestion.report import build_source_report
+from tripoint.job import run_job
+from tripoint.logs import configure_logging
+from tripoint.news.replay import replay_file
+from tripoint.services import create_services
+from tripoint.settings import Settings
+from tripoint.worker import JOBS_BY_NAME, run_scheduler
+
+ResultT = TypeVar("ResultT")
+InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+@cli.callback()
+def prepare_process() -> None:
+    """Operate the Tripoint server."""
+    configure_logging()
+
+
+@cli.command()
+def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Serve the HTTP API and the /live WebSocket."""
+    settings = load_settings()
+    serve_app(create_app(settings, create_services(settings)), host, port)
+
+
+@cli.command()
+def run_worker() -> None:
+    """Poll sources, write briefs and reports, and deliver notifications."""
+    settings = load_settings()
+    asyncio.run(run_scheduler(settings, create_services(settings)))
+
+
+@cli.command("run-job")
+def run_named_job(name: str) -> None:
+    """Run one scheduled job now."""
+    require_choice("job", name, JOBS_BY_NAME)
+    run_with_context(lambda context: run_job(context, JOBS_BY_NAME[name]))
+
+
+@cli.command()
+def list_sources() -> None:
+    """Print each source's status, last success, newest record, next poll and last error."""
+    for row in run_with_context(build_source_report):
+        typer.echo("\t".join(row))
+
+
+@cli.command()
+def parse_source(source_id: str, file: InputFile) -> None:
+    """Print one JSON line per usable record of a saved response. Needs no database."""
+    require_choice("source", source_id, FILE_PARSERS)
+    result = parse_file(source_id, file)
+    for record in result.records:
+        typer.echo(to_json(record))
+
+
+@cli.command()
+def import_source(source_id: str, file: InputFile) -> None:
+    """Ingest a saved or hand-downloaded file."""
+    require_choice("source", source_id, IMPORTABLE_SOURCES)
+    result = parse_file(source_id, file)
+    run_with_context(lambda context: import_records(context, IMPORTABLE_SOURCES[source_id], result))
+    typer.echo(f"imported {len(result.records)} records, skipped {len(result.errors)}")
+
+
+@cli.command()
+def replay_headlines(input_file: InputFile, output_file: Path) -> None:
+    """Run the news pipeline over JSON lines of headlines. Needs no database."""
+    try:
+        replay_file(input_file, output_file)
+    except (ParseError, OSError) as error:
+        exit_with_error(f"{input_file}: {error}")
+
+
+def parse_file(source_id: str, file: Path) -> ParseResult[Any]:
+    try:
+        result = FILE_PARSERS[source_id](file.read_bytes())
+    except ValueError as error:
+        exit_with_error(f"{file}: {error}")
+    for message in result.errors:
+        typer.echo(f"skipped {message}", err=True)
+    return result
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        issues = (
+            f"{'_'.join(map(str, issue['loc'])).upper()}: {issue['msg']}"
+            for issue in error.errors()
+        )
+        exit_with_error(f"invalid settings: {'; '.join(issues)}")
+
+
+def run_with_context(action: Callable[[Context], Awaitable[ResultT]]) -> ResultT:
+    settings = load_settings()
+
+    async def run_action() -> ResultT:
+        async with open_context(settings, create_services(settings)) as context:
+            return await action(context)
+
+    try:
+        return asyncio.run(run_action())
+    except OperationalError:
+        exit_with_error("cannot reach PostgreSQL at DATABASE_URL")
+
+
+def require_choice(kind: str, value: str, choices: Iterable[str]) -> None:
+    if value not in choices:
+        exit_with_error(f"unknown {kind} {value!r}; expected one of: {', '.join(sorted(choices))}")
+
+
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(f"error: {message}", err=True)
+    raise typer.Exit(1)

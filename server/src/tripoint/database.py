@@ -1,0 +1,62 @@
+"""The connection pool, transactions and advisory locks."""
+
+from collections.abc import AsyncIterator
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from enum import StrEnum
+from typing import Any
+
+from sqlalchemy import URL, Column, Enum, func, make_url
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+CONNECT_TIMEOUT_SECONDS = 3
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_enum_column(enum_type: type[StrEnum], *, nullable: bool = False) -> Column[Any]:
+    """Return a text column for `enum_type`, so that a new member needs no migration."""
+    column_type = Enum(
+        enum_type,
+        native_enum=False,
+        length=32,
+        values_callable=lambda members: [member.value for member in members],
+    )
+    return Column(column_type, nullable=nullable)
+
+
+async def acquire_transaction_lock(session: AsyncSession, name: str) -> None:
+    """Wait for the advisory lock `name`, which is released when the transaction ends."""
+    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+
+
+class Database:
+    def __init__(self, database_url: str) -> None:
+        self.engine = create_async_engine(
+            build_driver_url(database_url),
+            pool_size=10,
+            max_overflow=10,
+            pool_pre_ping=True,
+            # Parameters include email addresses and tokens, which must stay out of logs.
+            hide_parameters=True,
+            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        )
+        self._session_factory = async_sessionmaker(
+            self.engine, class_=AsyncSession, expire_on_commit=False
+        )
+
+    def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
+        return self._session_factory.begin()
+
+    @asynccontextmanager
+    async def try_lock(self, name: str) -> AsyncIterator[bool]:
+        """Yield whether the advisory lock `name` was free, holding it for the block if so."""
+        async with self.begin_transaction() as session:
+            statement = select(func.pg_try_advisory_xact_lock(func.hashtextextended(name, 0)))
+            yield bool(await session.scalar(statement))
+
+    async def close(self) -> None:
+        await self.engine.dispose()

@@ -1,0 +1,1 @@
+"""Model-written text and the validation of its output."""

@@ -1,0 +1,1 @@
+"""Regions, the gazetteer and geometry."""

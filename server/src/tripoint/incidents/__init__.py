@@ -1,0 +1,1 @@
+"""US incidents with units, reports, dispatch audio and photos."""

@@ -1,0 +1,3 @@
+from tripoint.job import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,1 @@
+"""HTTP fetching, source state and back-off, written once for every feed."""

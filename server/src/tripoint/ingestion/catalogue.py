@@ -1,0 +1,41 @@
+"""Every source of every subject, with the operator's settings applied."""
+
+from collections.abc import Callable
+from dataclasses import replace
+from typing import Any
+
+from tripoint.context import Context
+from tripoint.incidents import sources as incident_sources
+from tripoint.ingestion.parsing import ParseResult
+from tripoint.ingestion.source import Source
+from tripoint.layers import sources as layer_sources
+from tripoint.news import sources as news_sources
+from tripoint.settings import Settings
+from tripoint.signals import sources as signal_sources
+
+IMPORTABLE_SOURCES: dict[str, Source[Any]] = {
+    source.id: source
+    for source in [*layer_sources.SOURCES, *incident_sources.SOURCES, *signal_sources.SOURCES]
+}
+
+FILE_PARSERS: dict[str, Callable[[bytes], ParseResult[Any]]] = {
+    **{source.id: source.parse_body for source in IMPORTABLE_SOURCES.values()},
+    **news_sources.FILE_PARSERS,
+}
+
+
+def list_all_sources(settings: Settings) -> list[Source[Any]]:
+    return [*IMPORTABLE_SOURCES.values(), *news_sources.build_sources(settings)]
+
+
+def build_enabled_sources(context: Context) -> list[Source[Any]]:
+    settings = context.settings
+    return [
+        replace(source, url=str(url)) if (url := settings.source_urls.get(source.id)) else source
+        for source in list_all_sources(settings)
+        if source.id not in settings.disabled_sources
+    ]
+
+
+def get_enabled_sources(context: Context) -> list[Source[Any]]:
+    return context.get_singleton(build_enabled_sources)

@@ -1,0 +1,1 @@
+"""Map layers, their features and live aircraft."""

@@ -1,0 +1,1 @@
+"""Change notification between processes, the response cache and the /live WebSocket."""

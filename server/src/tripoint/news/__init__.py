@@ -1,0 +1,1 @@
+"""News feeds, story clustering and source counting."""

@@ -1,0 +1,1 @@
+"""Region follows, devices and the delivery of brief notifications."""

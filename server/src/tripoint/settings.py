@@ -1,0 +1,43 @@
+"""Server settings, read from environment variables and validated at start."""
+
+from typing import Annotated
+
+from pydantic import Field, PostgresDsn, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from tripoint.accounts.settings import AccountSettings
+from tripoint.billing.settings import BillingSettings
+from tripoint.channels.settings import ChannelSettings
+from tripoint.generation.settings import GenerationSettings
+from tripoint.incidents.settings import IncidentSettings
+from tripoint.ingestion.settings import IngestionSettings
+from tripoint.news.settings import NewsSettings
+from tripoint.notifications.settings import NotificationSettings
+
+LongSecret = Annotated[SecretStr, Field(min_length=32)]
+
+
+class DatabaseSettings(BaseSettings):
+    """The only setting that migrations need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: PostgresDsn
+
+
+class Settings(
+    DatabaseSettings,
+    AccountSettings,
+    BillingSettings,
+    ChannelSettings,
+    GenerationSettings,
+    IncidentSettings,
+    IngestionSettings,
+    NewsSettings,
+    NotificationSettings,
+):
+    secret_key: LongSecret
+    """Signs session tokens and media URLs."""
+
+    operator_key: LongSecret
+    """Authorises the upload routes."""

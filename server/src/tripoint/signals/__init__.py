@@ -1,0 +1,1 @@
+"""The late-night food-delivery index."""

@@ -1,0 +1,44 @@
+import { ThemeProvider } from '@rneui/themed';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createPersistOptions } from '@/adapters/api/persistence';
+import { createQueryClient } from '@/adapters/api/queryClient';
+import { ErrorBoundary } from '@/components/states/ErrorBoundary';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { ServicesContext } from '@/contexts/ServicesContext';
+import type { Services } from '@/domain/services';
+import { useStartup } from '@/hooks/app/useStartup';
+import { THEMES } from '@/lib/theme';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { usePreferences } from '@/state/preferences';
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => createPersistOptions(services.cacheStorage));
+  const isReady = useStartup(services);
+  const mapStyle = usePreferences((preferences) => preferences.mapStyle);
+
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+            <ThemeProvider theme={THEMES[mapStyle]}>
+              <StatusBar style={mapStyle === 'dark' ? 'light' : 'dark'} />
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
+              <ToastHost />
+            </ThemeProvider>
+          </PersistQueryClientProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+export function MapboxMap(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createDevicePush(): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createDeviceTranslator(): object {
+  return {};
+}

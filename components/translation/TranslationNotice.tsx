@@ -1,0 +1,3 @@
+export function TranslationNotice(_props: { language: string; style?: object }): null {
+  return null;
+}

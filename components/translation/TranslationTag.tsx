@@ -1,0 +1,3 @@
+export function TranslationTag(_props: { text: string; language: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MapLibreMap(): null {
+  return null;
+}

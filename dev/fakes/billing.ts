@@ -1,0 +1,3 @@
+export function createFakeBilling(_apiUrl: string): object {
+  return {};
+}

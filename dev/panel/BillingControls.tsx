@@ -1,0 +1,3 @@
+export function BillingControls(_props: { billing: object }): null {
+  return null;
+}

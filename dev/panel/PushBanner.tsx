@@ -1,0 +1,3 @@
+export function PushBanner(_props: { push: object }): null {
+  return null;
+}

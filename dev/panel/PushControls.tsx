@@ -1,0 +1,3 @@
+export function PushControls(_props: { push: object }): null {
+  return null;
+}

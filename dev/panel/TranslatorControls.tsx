@@ -1,0 +1,3 @@
+export function TranslatorControls(_props: { translator: object }): null {
+  return null;
+}

@@ -1,0 +1,24 @@
+const preset = require('jest-expo/jest-preset');
+
+/** Packages that ship untranspiled modules, in addition to the preset's. */
+const ES_MODULE_PACKAGES = '@rneui|@rnmapbox|@shopify/flash-list|d3-|internmap';
+
+const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/test'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The React Native build of axios needs XMLHttpRequest, which Jest lacks.
+    '^axios$': require.resolve('axios'),
+  },
+  transformIgnorePatterns: [
+    packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+    ...otherPatterns,
+  ],
+  testTimeout: 90_000,
+};

@@ -1,0 +1,3 @@
+export function BriefScreen(): null {
+  return null;
+}

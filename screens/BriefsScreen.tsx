@@ -1,0 +1,3 @@
+export function BriefsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BrowserScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LiveTvScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RegionPickerScreen(): null {
+  return null;
+}

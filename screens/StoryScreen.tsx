@@ -1,0 +1,3 @@
+export function StoryScreen(): null {
+  return null;
+}

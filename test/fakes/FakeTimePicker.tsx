@@ -1,0 +1,3 @@
+export function FakeTimePicker(): null {
+  return null;
+}

@@ -42,4 +42,4 @@ async def claim_source(
         .values(next_poll_at=now + lease)
         .returning(SourceState)
     )
-    return (await session.scalars(statement)).one_or_none()
+    return (await session.exec(statement)).scalar_one_or_none()

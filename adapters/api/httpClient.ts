@@ -6,7 +6,7 @@ import { getSessionToken, setSessionToken } from '@/state/session';
 import { client } from './generated/client.gen';
 import { zErrorResponse } from './generated/zod.gen';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 const KINDS_BY_STATUS: Record<number, ApiErrorKind> = {
   401: 'unauthorized',
@@ -16,11 +16,11 @@ const KINDS_BY_STATUS: Record<number, ApiErrorKind> = {
 };
 
 /** Points the generated client at `apiUrl`. */
-export function configureApiClient(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_MS): void {
+export function configureApiClient(apiUrl: string): void {
   client.setConfig({
     axios: createAxiosInstance(),
     baseURL: apiUrl,
-    timeout: timeoutMs,
+    timeout: REQUEST_TIMEOUT_MS,
     auth: () => getSessionToken() ?? undefined,
   });
 }

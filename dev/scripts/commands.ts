@@ -32,7 +32,8 @@ export function buildStackCommands({
   };
 }
 
-export const PREPARE_PREVIEW_COMMAND = 'tsx dev/scripts/copyMapWorker.ts';
+export const PREPARE_PREVIEW_COMMAND =
+  'tsx dev/scripts/copyMapWorker.ts && tsx dev/scripts/buildPreviewBasemap.ts';
 
 export const EXPO_ENVIRONMENT = {
   // Metro needs neither an Expo account nor Expo's servers.

@@ -68,6 +68,8 @@ def serve_app(app: FastAPI, host: str, port: int) -> None:
         app,
         host=host,
         port=port,
+        # httptools discards the body of a request with "Upgrade: h2c", which SDRTrunk sends.
+        http="h11",
         # Access lines would record search terms and the signatures of media URLs.
         access_log=False,
         log_level="warning",

@@ -4,6 +4,8 @@ export type Plan = (typeof PLANS)[number];
 
 export type Store = 'apple' | 'google';
 
+export const STORE_NAMES: Record<Store, string> = { apple: 'App Store', google: 'Google Play' };
+
 export interface Product {
   id: Plan;
   /** Formatted by the store, in the reader's currency. */
@@ -48,4 +50,8 @@ export class BillingError extends Error {
     super(`Store request failed: kind=${kind}`, options);
     this.kind = kind;
   }
+}
+
+export function getBillingErrorKind(error: unknown): BillingErrorKind {
+  return error instanceof BillingError ? error.kind : 'failed';
 }

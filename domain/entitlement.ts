@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Plan, StorePurchase } from './billing';
+import type { Plan } from './billing';
 
 export const OFFLINE_GRACE_MS = 7 * millisecondsInDay;
 
@@ -21,8 +21,6 @@ export function isPremiumAt(entitlement: CachedEntitlement | null, now: number):
   );
 }
 
-/** `entitledPlan` is the source of the server's entitlement, or null on the free tier. */
-export function shouldSubmitPurchase(purchase: StorePurchase, entitledPlan: Plan | null): boolean {
-  const isCovered = entitledPlan === 'lifetime' || entitledPlan === purchase.plan;
-  return !purchase.isFinished || !isCovered;
+export function isPlanCovered(plan: Plan, entitlement: CachedEntitlement | null): boolean {
+  return entitlement?.source === 'lifetime' || entitlement?.source === plan;
 }

@@ -1,7 +1,7 @@
 import { type EntitlementStatus, getEntitlement, submitPurchase } from '@/adapters/api/generated';
 import { ApiError, getErrorKind } from '@/domain/apiError';
 import type { Billing, StorePurchase } from '@/domain/billing';
-import { type CachedEntitlement, shouldSubmitPurchase } from '@/domain/entitlement';
+import { type CachedEntitlement, isPlanCovered } from '@/domain/entitlement';
 import { ensureSession } from '@/hooks/account/ensureSession';
 import { setEntitlement } from '@/state/entitlement';
 import { getSessionToken } from '@/state/session';
@@ -9,7 +9,7 @@ import { getSessionToken } from '@/state/session';
 /** The server has stored these purchases, although they give no access. */
 const ENDED_PURCHASE_CODES = ['purchase_expired', 'purchase_refunded'];
 
-export interface Reconciliation {
+interface Reconciliation {
   entitlement: CachedEntitlement | null;
   hasLinkedPurchase: boolean;
 }
@@ -18,15 +18,23 @@ let previousRun: Promise<unknown> = Promise.resolve();
 
 /**
  * Caches the server's entitlement, after submitting those of `purchases` that it does not reflect.
- * Calls run in sequence, so that an older response cannot overwrite a purchase.
+ * `purchases` defaults to the store's current ones. Calls run in sequence, so that an older
+ * response cannot overwrite a purchase.
  */
 export function reconcileEntitlement(
   billing: Billing,
-  purchases: StorePurchase[],
+  purchases?: StorePurchase[],
 ): Promise<Reconciliation> {
-  const run = previousRun.then(() => runReconciliation(billing, purchases));
+  const run = previousRun.then(async () =>
+    runReconciliation(billing, purchases ?? (await listStorePurchases(billing))),
+  );
   previousRun = Promise.allSettled([run]);
   return run;
+}
+
+/** Ignores a failure, because an account can have Premium on a device that has no store. */
+function listStorePurchases(billing: Billing): Promise<StorePurchase[]> {
+  return billing.currentEntitlement().catch(() => []);
 }
 
 async function runReconciliation(
@@ -35,14 +43,17 @@ async function runReconciliation(
 ): Promise<Reconciliation> {
   let entitlement = await fetchEntitlement();
   let hasLinkedPurchase = false;
-  for (const purchase of purchases) {
-    if (!shouldSubmitPurchase(purchase, entitlement?.source ?? null)) continue;
-    const linkedEntitlement = await linkPurchase(billing, purchase);
-    entitlement = linkedEntitlement ?? entitlement;
-    hasLinkedPurchase ||= linkedEntitlement !== null;
+  try {
+    for (const purchase of purchases) {
+      if (purchase.isFinished && isPlanCovered(purchase.plan, entitlement)) continue;
+      const linkedEntitlement = await linkPurchase(billing, purchase);
+      entitlement = linkedEntitlement ?? entitlement;
+      hasLinkedPurchase ||= linkedEntitlement !== null;
+    }
+  } finally {
+    // The reader may have signed out during the requests.
+    setEntitlement(getSessionToken() ? entitlement : null);
   }
-  // The reader may have signed out during the requests.
-  setEntitlement(getSessionToken() ? entitlement : null);
   return { entitlement, hasLinkedPurchase };
 }
 

@@ -25,9 +25,7 @@ export function useEntitlementSync(): void {
     // A new session, or reaching the expiry time, starts a new check.
     queryKey: ['entitlement', token, hasExpired],
     queryFn: async () => {
-      // An account can have Premium on a device that has no store.
-      const purchases = await billing.currentEntitlement().catch(() => []);
-      const { entitlement, hasLinkedPurchase } = await reconcileEntitlement(billing, purchases);
+      const { entitlement, hasLinkedPurchase } = await reconcileEntitlement(billing);
       // Between a 401 and the new link, the server answered on the free tier.
       if (hasLinkedPurchase) void refetchTierQueries(queryClient);
       return entitlement;

@@ -32,6 +32,7 @@ export interface WebPageProps {
   url: string;
   /** `progress` runs from 0 to 1. */
   onProgress: (progress: number) => void;
+  onUrlChange: (url: string) => void;
   onError: () => void;
 }
 

@@ -4,7 +4,7 @@ import { WebView } from 'react-native-webview';
 import type { WebPageProps } from '@/domain/services';
 import { isWebUrl } from '@/domain/urls';
 
-export function NativeWebPage({ url, onProgress, onError }: WebPageProps): ReactNode {
+export function NativeWebPage({ url, onProgress, onUrlChange, onError }: WebPageProps): ReactNode {
   return (
     <WebView
       source={{ uri: url }}
@@ -14,7 +14,11 @@ export function NativeWebPage({ url, onProgress, onError }: WebPageProps): React
         isWebUrl(request.url) || request.url.startsWith('about:')
       }
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
+      onNavigationStateChange={(state) => {
+        if (isWebUrl(state.url)) onUrlChange(state.url);
+      }}
       onError={onError}
+      allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
     />
   );

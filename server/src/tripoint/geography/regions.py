@@ -1,6 +1,9 @@
-"""The 15 regions."""
+"""The 15 regions and their countries."""
 
+import json
 from enum import StrEnum
+
+from tripoint.geography.data_files import read_data_file
 
 
 class RegionId(StrEnum):
@@ -19,3 +22,33 @@ class RegionId(StrEnum):
     EAST_ASIA = "east_asia"
     SOUTHEAST_ASIA = "southeast_asia"
     OCEANIA = "oceania"
+
+
+REGION_NAMES = {
+    RegionId.NORTH_AMERICA: "North America",
+    RegionId.CENTRAL_AMERICA_CARIBBEAN: "Central America & Caribbean",
+    RegionId.SOUTH_AMERICA: "South America",
+    RegionId.EUROPE: "Europe",
+    RegionId.RUSSIA_CAUCASUS: "Russia & Caucasus",
+    RegionId.MIDDLE_EAST: "Middle East",
+    RegionId.NORTH_AFRICA: "North Africa",
+    RegionId.WEST_CENTRAL_AFRICA: "West & Central Africa",
+    RegionId.EAST_AFRICA: "East Africa",
+    RegionId.SOUTHERN_AFRICA: "Southern Africa",
+    RegionId.CENTRAL_ASIA: "Central Asia",
+    RegionId.SOUTH_ASIA: "South Asia",
+    RegionId.EAST_ASIA: "East Asia",
+    RegionId.SOUTHEAST_ASIA: "Southeast Asia",
+    RegionId.OCEANIA: "Oceania",
+}
+
+REGION_IDS_BY_COUNTRY_CODE: dict[str, RegionId] = {
+    country_code: RegionId(region_id)
+    for region_id, country_codes in json.loads(read_data_file("regions.json")).items()
+    for country_code in country_codes
+}
+
+
+def get_region_id(country_code: str) -> RegionId | None:
+    """Return the region of an ISO alpha-2 code, or None if it is unknown or uninhabited."""
+    return REGION_IDS_BY_COUNTRY_CODE.get(country_code.upper())

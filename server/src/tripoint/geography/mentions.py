@@ -1,0 +1,118 @@
+"""Finds the locations, countries and demonyms that a headline names."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from tripoint.geography.ambiguity import NameMatch, is_location
+from tripoint.geography.gazetteer import Location, LocationKind, load_gazetteer
+from tripoint.geography.words import TOKEN_PATTERN, load_word_list, normalize_word
+
+# Favours a namesake in a country that the headline names: enough for Tripoli in Lebanon, but
+# not for Paris in the United States.
+NAMED_COUNTRY_FACTOR = 10
+
+_CAUCASUS_WORDS = load_word_list("caucasus_words")
+
+
+@dataclass(frozen=True, slots=True)
+class Mention:
+    """A location that headline[start:end] names."""
+
+    start: int
+    end: int
+    location: Location
+
+    @property
+    def kind(self) -> LocationKind:
+        return self.location.kind
+
+    @property
+    def name(self) -> str:
+        """The canonical name, which a location's aliases and a country's demonyms share."""
+        return self.location.name
+
+    @property
+    def country_code(self) -> str | None:
+        """None for a sea or a strait."""
+        return self.location.country_code
+
+
+def find_mentions(headline: str) -> list[Mention]:
+    """Return the mentions in reading order. `headline` must keep its capitals."""
+    token_matches = list(TOKEN_PATTERN.finditer(headline))
+    matches = list(_match_names([token_match[0] for token_match in token_matches]))
+    mentions = []
+    for match in matches:
+        location = _resolve_match(match, [other for other in matches if other.key != match.key])
+        if location:
+            start = token_matches[match.start_index].start()
+            mentions.append(Mention(start, token_matches[match.end_index - 1].end(), location))
+    return mentions
+
+
+def _match_names(tokens: list[str]) -> Iterator[NameMatch]:
+    """Yield the longest gazetteer name at each capitalised token, without overlaps."""
+    gazetteer = load_gazetteer()
+    next_index = 0
+    for start_index, token in enumerate(tokens):
+        if start_index < next_index or not token[0].isupper():
+            continue
+        max_word_count = gazetteer.max_word_counts_by_first_word.get(normalize_word(token), 0)
+        for end_index in range(min(start_index + max_word_count, len(tokens)), start_index, -1):
+            key = " ".join(map(normalize_word, tokens[start_index:end_index]))
+            locations = gazetteer.locations_by_key.get(key)
+            if locations is None or (key in gazetteer.acronym_keys and not token.isupper()):
+                continue
+            if locations:
+                yield NameMatch(key, locations, tokens, start_index, end_index)
+            next_index = end_index
+            break
+
+
+def _resolve_match(match: NameMatch, other_matches: Sequence[NameMatch]) -> Location | None:
+    if qualified_city := _find_qualified_city(match, other_matches):
+        return qualified_city
+    location = _choose_namesake(match, other_matches)
+    return location if is_location(match, location, other_matches) else None
+
+
+def _find_qualified_city(match: NameMatch, other_matches: Sequence[NameMatch]) -> Location | None:
+    """Resolve the "Paris, Texas" form."""
+    if match.get_next_token() != ",":
+        return None
+    areas = {
+        (location.country_code, location.us_state_code)
+        for other in other_matches
+        for location in other.locations
+        if other.start_index == match.end_index + 1 and location.kind is LocationKind.AREA
+    }
+    cities = [
+        location
+        for location in match.locations
+        if location.kind is LocationKind.CITY
+        and (location.country_code, location.us_state_code) in areas
+    ]
+    return max(cities, key=lambda city: city.prominence, default=None)
+
+
+def _choose_namesake(match: NameMatch, other_matches: Sequence[NameMatch]) -> Location:
+    if len(match.locations) == 1:
+        return match.locations[0]
+    named_country_codes = _list_context_country_codes(match, other_matches)
+
+    def compute_rank(location: Location) -> int:
+        is_named = location.country_code in named_country_codes
+        return location.prominence * (NAMED_COUNTRY_FACTOR if is_named else 1)
+
+    return max(match.locations, key=compute_rank)
+
+
+def _list_context_country_codes(match: NameMatch, other_matches: Sequence[NameMatch]) -> set[str]:
+    if match.key == "georgia" and not _CAUCASUS_WORDS.isdisjoint(map(normalize_word, match.tokens)):
+        return {"GE"}
+    return {
+        location.country_code
+        for other in other_matches
+        for location in other.locations
+        if location.country_code and location.kind is not LocationKind.CITY
+    }

@@ -15,6 +15,8 @@ const LAYERS = [
 const layerZones = LAYERS.map((directories, index) => ({
   target: directories,
   from: [...LAYERS.slice(0, index).flat(), ...DEVELOPMENT_DIRECTORIES],
+  // The API's types, under adapters/, are the vocabulary of every layer.
+  except: ['./api/generated/types.gen.ts'],
 }));
 
 module.exports = defineConfig([

@@ -3,12 +3,80 @@
 import sqlalchemy as sa
 import sqlmodel.sql.sqltypes
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision: str = "0001"
 down_revision: str | None = None
 
 
 def upgrade() -> None:
+    op.create_table(
+        "brief",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "region_id",
+            sa.Enum(
+                "north_america",
+                "central_america_caribbean",
+                "south_america",
+                "europe",
+                "russia_caucasus",
+                "middle_east",
+                "north_africa",
+                "west_central_africa",
+                "east_africa",
+                "southern_africa",
+                "central_asia",
+                "south_asia",
+                "east_asia",
+                "southeast_asia",
+                "oceania",
+                name="regionid",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("daily", "weekly", name="briefkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("period_start", sa.Date(), nullable=False),
+        sa.Column("cutoff_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("written", "quiet", "outage", name="briefstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("has_outage", sa.Boolean(), nullable=False),
+        sa.Column(
+            "origin",
+            sa.Enum("model", "compiled", name="textorigin", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("summary", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("happened", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("matters", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("watch", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("story_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("period_story_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("generated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("region_id", "cutoff_at", "kind"),
+    )
+    op.create_index(op.f("ix_brief_cutoff_at"), "brief", ["cutoff_at"], unique=False)
+    op.create_table(
+        "clustering_state",
+        sa.Column("language", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("language"),
+    )
+    op.create_table(
+        "news_outage_hour",
+        sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("starts_at"),
+    )
     op.create_table(
         "purchase",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -68,6 +136,101 @@ def upgrade() -> None:
         sa.Column("last_error", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.PrimaryKeyConstraint("source_id"),
     )
+    op.create_table(
+        "story",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "verified", "expired", name="storystatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "conflict",
+                "politics",
+                "security",
+                "business",
+                "scitech",
+                "sanctions",
+                "nuclear",
+                "entertainment",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("headline", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("language", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("first_seen", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("last_seen", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("merged_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("source_count", sa.Integer(), nullable=False),
+        sa.Column("source_times", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("verified_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("verifying_source_id", sa.Uuid(), nullable=True),
+        sa.Column("rank_score", sa.Float(), nullable=False),
+        sa.Column("search_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("location_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("latitude", sa.Float(), nullable=True),
+        sa.Column("longitude", sa.Float(), nullable=True),
+        sa.Column("country_code", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_location_approximate", sa.Boolean(), nullable=False),
+        sa.Column("region_ids", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("analysis", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column(
+            "analysis_origin",
+            sa.Enum("model", "compiled", name="textorigin", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("analysis_source_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("analysis_source_count", sa.Integer(), nullable=True),
+        sa.Column("analysis_generated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('english', search_text)",
+            ),
+            nullable=True,
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_story_category",
+        "story",
+        ["category", "verified_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'verified'"),
+    )
+    op.create_index("ix_story_expiry", "story", ["status", "last_seen"], unique=False)
+    op.create_index(
+        "ix_story_merged_ids", "story", ["merged_ids"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(
+        "ix_story_regions", "story", ["region_ids"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(op.f("ix_story_revision"), "story", ["revision"], unique=False)
+    op.create_index(
+        "ix_story_search",
+        "story",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("status = 'verified'"),
+    )
+    op.create_index(
+        "ix_story_top",
+        "story",
+        ["rank_score", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'verified'"),
+    )
+    op.create_index(op.f("ix_story_verified_at"), "story", ["verified_at"], unique=False)
     op.create_table(
         "user_account",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -138,6 +301,41 @@ def upgrade() -> None:
         op.f("ix_region_follow_next_notify_at"), "region_follow", ["next_notify_at"], unique=False
     )
     op.create_table(
+        "story_source",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("story_id", sa.Uuid(), nullable=False),
+        sa.Column("outlet", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("owner_group", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("country_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("is_state_owned", sa.Boolean(), nullable=False),
+        sa.Column("category_hint", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("url", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("summary", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("wire_agency", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("published_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("duplicate_of_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "duplicate_reason",
+            sa.Enum(
+                "same_outlet",
+                "same_owner",
+                "same_wire",
+                "same_text",
+                name="duplicatereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["story_id"], ["story.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_story_source_story_id"), "story_source", ["story_id"], unique=False)
+    op.create_index(
+        "ix_story_source_url", "story_source", ["url"], unique=False, postgresql_using="hash"
+    )
+    op.create_table(
         "user_session",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -202,15 +400,40 @@ def downgrade() -> None:
     op.drop_table("device")
     op.drop_index(op.f("ix_user_session_user_id"), table_name="user_session")
     op.drop_table("user_session")
+    op.drop_index("ix_story_source_url", table_name="story_source", postgresql_using="hash")
+    op.drop_index(op.f("ix_story_source_story_id"), table_name="story_source")
+    op.drop_table("story_source")
     op.drop_index(op.f("ix_region_follow_next_notify_at"), table_name="region_follow")
     op.drop_table("region_follow")
     op.drop_index(op.f("ix_purchase_link_user_id"), table_name="purchase_link")
     op.drop_table("purchase_link")
     op.drop_table("entitlement")
     op.drop_table("user_account")
+    op.drop_index(op.f("ix_story_verified_at"), table_name="story")
+    op.drop_index(
+        "ix_story_top", table_name="story", postgresql_where=sa.text("status = 'verified'")
+    )
+    op.drop_index(
+        "ix_story_search",
+        table_name="story",
+        postgresql_using="gin",
+        postgresql_where=sa.text("status = 'verified'"),
+    )
+    op.drop_index(op.f("ix_story_revision"), table_name="story")
+    op.drop_index("ix_story_regions", table_name="story", postgresql_using="gin")
+    op.drop_index("ix_story_merged_ids", table_name="story", postgresql_using="gin")
+    op.drop_index("ix_story_expiry", table_name="story")
+    op.drop_index(
+        "ix_story_category", table_name="story", postgresql_where=sa.text("status = 'verified'")
+    )
+    op.drop_table("story")
     op.drop_table("source_state")
     op.drop_table("sign_in_code")
     op.drop_index(op.f("ix_rate_limit_entry_key_digest"), table_name="rate_limit_entry")
     op.drop_table("rate_limit_entry")
     op.drop_index(op.f("ix_purchase_next_check_at"), table_name="purchase")
     op.drop_table("purchase")
+    op.drop_table("news_outage_hour")
+    op.drop_table("clustering_state")
+    op.drop_index(op.f("ix_brief_cutoff_at"), table_name="brief")
+    op.drop_table("brief")

@@ -1,6 +1,5 @@
 """Reads of stored briefs."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -32,11 +31,11 @@ PAGE_SIZE = 5
 MAX_STORIES_SINCE = 8
 
 
-async def list_edition_briefs(session: AsyncSession, edition: Edition) -> Sequence[Brief]:
+async def load_edition_briefs(session: AsyncSession, edition: Edition) -> dict[RegionId, Brief]:
     statement = select(Brief).where(
         Brief.kind == edition.kind, Brief.cutoff_at == edition.cutoff_at
     )
-    return (await session.exec(statement)).all()
+    return {brief.region_id: brief for brief in await session.exec(statement)}
 
 
 async def load_brief(session: AsyncSession, brief_id: UUID) -> Brief:

@@ -1,0 +1,1 @@
+"""The Premium analysis of a story: what its sources agree on, and where they differ."""

@@ -16,6 +16,7 @@ module.exports = {
     // The React Native build of axios needs XMLHttpRequest, which Jest lacks.
     '^axios$': require.resolve('axios'),
   },
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
     ...otherPatterns,

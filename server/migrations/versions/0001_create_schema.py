@@ -73,6 +73,59 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("language"),
     )
     op.create_table(
+        "incident",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("external_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "fire",
+                "crash",
+                "hazmat",
+                "rescue",
+                "aviation",
+                "other",
+                name="incidenttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "severity",
+            sa.Enum(
+                "low", "medium", "high", "critical", name="severity", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("active", "closed", name="incidentstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("address", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("locality", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lon", sa.Float(), nullable=False),
+        sa.Column("units", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("unit_count", sa.Integer(), nullable=False),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("arrived_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("confirmed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("remaining_snapshot_count", sa.Integer(), nullable=False),
+        sa.Column("snapshot_attempted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("source_id", "external_id"),
+    )
+    op.create_index(op.f("ix_incident_confirmed_at"), "incident", ["confirmed_at"], unique=False)
+    op.create_index(
+        "ix_incident_status_source_id", "incident", ["status", "source_id"], unique=False
+    )
+    op.create_table(
         "news_outage_hour",
         sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("starts_at"),
@@ -232,6 +285,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_story_verified_at"), "story", ["verified_at"], unique=False)
     op.create_table(
+        "traffic_camera",
+        sa.Column("source_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("image_url", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lon", sa.Float(), nullable=False),
+        sa.PrimaryKeyConstraint("source_id", "image_url"),
+    )
+    op.create_index(op.f("ix_traffic_camera_lat"), "traffic_camera", ["lat"], unique=False)
+    op.create_table(
         "user_account",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
@@ -239,6 +302,26 @@ def upgrade() -> None:
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("email"),
+    )
+    op.create_table(
+        "dispatch_clip",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("incident_id", sa.Uuid(), nullable=True),
+        sa.Column("deduplication_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("label", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("content_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("duration_ms", sa.Integer(), nullable=False),
+        sa.Column("recorded_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("received_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("units", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("segments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("transcription_due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(["incident_id"], ["incident.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("deduplication_key"),
+    )
+    op.create_index(
+        op.f("ix_dispatch_clip_incident_id"), "dispatch_clip", ["incident_id"], unique=False
     )
     op.create_table(
         "entitlement",
@@ -252,6 +335,62 @@ def upgrade() -> None:
         sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
+        "incident_event",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("incident_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "dispatched",
+                "units_assigned",
+                "arrived",
+                "reclassified",
+                "severity_changed",
+                "closed",
+                "reopened",
+                name="incidenteventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "severity",
+            sa.Enum(
+                "low", "medium", "high", "critical", name="severity", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("units", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("unit_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["incident_id"], ["incident.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_incident_event_incident_id"), "incident_event", ["incident_id"], unique=False
+    )
+    op.create_table(
+        "incident_report",
+        sa.Column("incident_id", sa.Uuid(), nullable=False),
+        sa.Column("includes_radio", sa.Boolean(), nullable=False),
+        sa.Column("facts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "origin",
+            sa.Enum("model", "compiled", name="textorigin", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("written_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["incident_id"], ["incident.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("incident_id", "includes_radio"),
+    )
+    op.create_index(
+        op.f("ix_incident_report_is_pending"), "incident_report", ["is_pending"], unique=False
     )
     op.create_table(
         "purchase_link",
@@ -299,6 +438,24 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_region_follow_next_notify_at"), "region_follow", ["next_notify_at"], unique=False
+    )
+    op.create_table(
+        "scene_photo",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("incident_id", sa.Uuid(), nullable=False),
+        sa.Column("deduplication_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("taken_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("caption", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("credit", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("camera_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(["incident_id"], ["incident.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("deduplication_key"),
+    )
+    op.create_index(
+        op.f("ix_scene_photo_incident_id"), "scene_photo", ["incident_id"], unique=False
     )
     op.create_table(
         "story_source",
@@ -403,12 +560,22 @@ def downgrade() -> None:
     op.drop_index("ix_story_source_url", table_name="story_source", postgresql_using="hash")
     op.drop_index(op.f("ix_story_source_story_id"), table_name="story_source")
     op.drop_table("story_source")
+    op.drop_index(op.f("ix_scene_photo_incident_id"), table_name="scene_photo")
+    op.drop_table("scene_photo")
     op.drop_index(op.f("ix_region_follow_next_notify_at"), table_name="region_follow")
     op.drop_table("region_follow")
     op.drop_index(op.f("ix_purchase_link_user_id"), table_name="purchase_link")
     op.drop_table("purchase_link")
+    op.drop_index(op.f("ix_incident_report_is_pending"), table_name="incident_report")
+    op.drop_table("incident_report")
+    op.drop_index(op.f("ix_incident_event_incident_id"), table_name="incident_event")
+    op.drop_table("incident_event")
     op.drop_table("entitlement")
+    op.drop_index(op.f("ix_dispatch_clip_incident_id"), table_name="dispatch_clip")
+    op.drop_table("dispatch_clip")
     op.drop_table("user_account")
+    op.drop_index(op.f("ix_traffic_camera_lat"), table_name="traffic_camera")
+    op.drop_table("traffic_camera")
     op.drop_index(op.f("ix_story_verified_at"), table_name="story")
     op.drop_index(
         "ix_story_top", table_name="story", postgresql_where=sa.text("status = 'verified'")
@@ -434,6 +601,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_purchase_next_check_at"), table_name="purchase")
     op.drop_table("purchase")
     op.drop_table("news_outage_hour")
+    op.drop_index("ix_incident_status_source_id", table_name="incident")
+    op.drop_index(op.f("ix_incident_confirmed_at"), table_name="incident")
+    op.drop_table("incident")
     op.drop_table("clustering_state")
     op.drop_index(op.f("ix_brief_cutoff_at"), table_name="brief")
     op.drop_table("brief")

@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Banner, type BannerProps } from '@/components/states/Banner';
 import { useManageSubscription } from '@/hooks/billing/useManageSubscription';
+import { useScreenReaderAnnouncement } from '@/hooks/useScreenReaderAnnouncement';
 
 const APPEARANCES = {
   pending: { icon: 'timer-sand', color: 'amber' },
@@ -23,11 +23,7 @@ export function CheckoutNotice({ kind }: { kind: NoticeKind }): ReactNode {
   const { t } = useTranslation('paywall');
   const manageSubscription = useManageSubscription();
   const title = t(`notices.${kind}.title`);
-
-  // VoiceOver has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useScreenReaderAnnouncement(title);
 
   return (
     <Banner

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BrandMark } from '@/components/ui/BrandMark';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { SPACING } from '@/lib/theme';
-
-const MIN_TALL_WINDOW_HEIGHT = 750;
 
 interface PaywallHeaderProps {
   /** What the reader tapped. */
@@ -16,7 +15,7 @@ interface PaywallHeaderProps {
 
 export function PaywallHeader({ featureName, isPremium }: PaywallHeaderProps): ReactNode {
   const { t } = useTranslation('paywall');
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTallWindow = useIsTallWindow();
   const offer = featureName ? t('subtitle.feature', { featureName }) : t('subtitle.general');
   return (
     <View style={styles.header}>

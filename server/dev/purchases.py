@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
+from hashlib import sha256
 from http import HTTPStatus
 
 from fastapi import APIRouter
@@ -29,11 +30,13 @@ class FakePurchaseVerifier:
         self, store: Store, plan: EntitlementSource, proof: str, now: datetime
     ) -> VerifiedPurchase:
         is_weekly = plan is EntitlementSource.WEEKLY
+        # A proof can exceed the size limit of an index entry.
+        reference = sha256(proof.encode()).hexdigest()
         return VerifiedPurchase(
             store=store,
-            reference=proof,
+            reference=reference,
             plan=plan,
-            order_id=proof,
+            order_id=reference,
             purchased_at=STATEMENT_TIME,
             observed_at=STATEMENT_TIME,
             expires_at=self._clock.now() + timedelta(weeks=1) if is_weekly else None,

@@ -26,6 +26,7 @@ class SmtpMailer:
 
     async def send_message(self, message: EmailMessage) -> None:
         password = self._settings.smtp_password
+        is_implicit_tls = self._settings.smtp_port == IMPLICIT_TLS_PORT
         try:
             await aiosmtplib.send(
                 message,
@@ -33,7 +34,9 @@ class SmtpMailer:
                 port=self._settings.smtp_port,
                 username=self._settings.smtp_username,
                 password=password.get_secret_value() if password else None,
-                use_tls=self._settings.smtp_port == IMPLICIT_TLS_PORT,
+                use_tls=is_implicit_tls,
+                # None uses STARTTLS only if it is offered, which would expose a password.
+                start_tls=True if password and not is_implicit_tls else None,
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:

@@ -13,10 +13,18 @@ def remove_whitespace(value: object) -> object:
     return "".join(normalize("NFKC", value).split()) if isinstance(value, str) else value
 
 
+def reject_encoded_word(email: str) -> str:
+    """A mail header would decode an RFC 2047 encoded word to a different address."""
+    if "=?" in email:
+        raise ValueError("an email address cannot contain '=?'")
+    return email
+
+
 EmailAddress = Annotated[
     EmailStr,
     BeforeValidator(remove_whitespace),
     AfterValidator(str.lower),
+    AfterValidator(reject_encoded_word),
     # A generated client's email format would refuse internationalised addresses.
     WithJsonSchema({"type": "string"}),
 ]

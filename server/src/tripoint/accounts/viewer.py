@@ -8,7 +8,7 @@ from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlmodel import select
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.accounts.sessions import SESSION_LIFETIME, decode_session_id
@@ -17,7 +17,7 @@ from tripoint.billing.tables import Entitlement, get_premium_end
 from tripoint.context import Context
 from tripoint.dependencies import get_context
 from tripoint.errors import ApiError
-from tripoint.live.changes import PRIVATE_TOPIC_PREFIX, publish_change
+from tripoint.live.changes import PRIVATE_TOPIC_PREFIX, publish_changes
 
 SESSION_CACHE_TTL = timedelta(minutes=5)
 RENEWAL_INTERVAL = timedelta(days=1)
@@ -74,8 +74,7 @@ UserDependency = Annotated[AuthenticatedUser, Depends(require_user)]
 async def evict_user_sessions(session: AsyncSession, user_id: UUID) -> None:
     """Drop the user's cached sessions in every process. Call it before deleting their rows."""
     session_ids = await session.exec(select(UserSession.id).where(UserSession.user_id == user_id))
-    for session_id in session_ids:
-        await publish_change(session, get_session_topic(session_id))
+    await publish_changes(session, [get_session_topic(session_id) for session_id in session_ids])
 
 
 def get_session_topic(session_id: UUID) -> str:
@@ -101,6 +100,11 @@ async def load_and_renew_session(context: Context, session_id: UUID) -> Authenti
         if user_session is None or user_session.expires_at <= now:
             raise InvalidSessionError
         if user_session.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
-            user_session.expires_at = now + SESSION_LIFETIME
+            # Unlike an assignment, a statement does not fail after a concurrent sign-out.
+            await session.exec(
+                update(UserSession)
+                .where(col(UserSession.id) == session_id)
+                .values(expires_at=now + SESSION_LIFETIME)
+            )
         entitlement = await session.get(Entitlement, user_session.user_id)
     return AuthenticatedUser(user_session.user_id, session_id, get_premium_end(entitlement))

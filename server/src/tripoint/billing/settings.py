@@ -1,5 +1,22 @@
-from pydantic import BaseModel
+from typing import Self
+
+from pydantic import BaseModel, FilePath, HttpUrl, model_validator
 
 
 class BillingSettings(BaseModel):
-    pass
+    application_id: str = "app.tripoint.mobile"
+    """The iOS bundle identifier and the Android package name."""
+
+    apple_root_certificate_file: FilePath | None = None
+    """Apple Root CA - G3 in DER format. Without it, App Store purchases are refused."""
+    apple_app_id: int | None = None
+
+    google_play_key_file: FilePath | None = None
+    """A service account's JSON key. Without it, Google Play purchases are refused."""
+    google_play_api_url: HttpUrl = HttpUrl("https://androidpublisher.googleapis.com")
+
+    @model_validator(mode="after")
+    def check_apple_settings(self) -> Self:
+        if (self.apple_root_certificate_file is None) != (self.apple_app_id is None):
+            raise ValueError("APPLE_ROOT_CERTIFICATE_FILE and APPLE_APP_ID must be set together")
+        return self

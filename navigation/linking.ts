@@ -23,6 +23,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Player: 'channels/:channelId',
       Paywall: 'premium',
       Settings: 'settings',
+      SignIn: 'sign-in',
     },
   },
 };

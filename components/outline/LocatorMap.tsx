@@ -28,7 +28,7 @@ export function LocatorMap({
   return (
     <View aria-hidden onLayout={handleLayout} style={styles.map}>
       {!location && (
-        <View style={[styles.world, { top: topInset, bottom: bottomInset }]}>
+        <View style={[styles.world, { marginBottom: bottomInset }]}>
           <DottedWorld />
         </View>
       )}
@@ -49,5 +49,5 @@ export function LocatorMap({
 
 const useStyles = makeStyles(({ colors }) => ({
   map: { flex: 1, overflow: 'hidden', backgroundColor: colors.water },
-  world: { position: 'absolute', left: 0, right: 0, margin: SPACING.xs },
+  world: { flex: 1, padding: SPACING.sm },
 }));

@@ -1,7 +1,7 @@
 /** Writes assets/geography from the public-domain Natural Earth outlines in world-atlas. */
 import { writeFileSync } from 'node:fs';
 
-import { listCountryParts, readAtlas } from './outlines/atlas';
+import { readAtlas } from './outlines/atlas';
 import { buildDottedWorld, buildGlobe, buildRegionThumbnails } from './outlines/illustrations';
 import { buildLocatorShapes } from './outlines/locatorShapes';
 
@@ -9,9 +9,9 @@ function writeAsset(name: string, content: object): void {
   writeFileSync(`assets/geography/${name}.json`, `${JSON.stringify(content)}\n`);
 }
 
-const coarseParts = listCountryParts(readAtlas('110m'));
+const coarseAtlas = readAtlas('110m');
 
 writeAsset('locator', buildLocatorShapes());
-writeAsset('regions', buildRegionThumbnails(coarseParts));
-writeAsset('globe', buildGlobe(coarseParts));
-writeAsset('dottedWorld', buildDottedWorld(coarseParts));
+writeAsset('regions', buildRegionThumbnails(coarseAtlas));
+writeAsset('globe', buildGlobe(coarseAtlas));
+writeAsset('dottedWorld', buildDottedWorld(coarseAtlas));

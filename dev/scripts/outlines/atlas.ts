@@ -1,10 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import aliases from 'cldr-core/supplemental/aliases.json';
 import codeMappings from 'cldr-core/supplemental/codeMappings.json';
 import { geoContains } from 'd3-geo';
 import type { MultiPolygon, Polygon } from 'geojson';
-import { feature } from 'topojson-client';
+import { readFileSync } from 'node:fs';
+import { feature, merge } from 'topojson-client';
 import type {
   GeometryCollection,
   Polygon as TopologyPolygon,
@@ -41,7 +40,6 @@ export function readAtlas(resolution: '50m' | '110m'): Atlas {
   return JSON.parse(readFileSync(`node_modules/world-atlas/countries-${resolution}.json`, 'utf8'));
 }
 
-/** Lists exterior rings only, since every hole is filled by another country. */
 export function listCountryParts(atlas: Atlas): CountryPart[] {
   return atlas.objects.countries.geometries.flatMap((country) => {
     if (country.type !== 'Polygon' && country.type !== 'MultiPolygon') return [];
@@ -49,8 +47,8 @@ export function listCountryParts(atlas: Atlas): CountryPart[] {
       COUNTRY_CODES_BY_NUMBER.get(String(country.id)) ??
       COUNTRY_CODES_BY_NAME[country.properties!.name] ??
       null;
-    return (country.type === 'Polygon' ? [country.arcs] : country.arcs).map((rings) => {
-      const topologyPolygon: TopologyPolygon = { type: 'Polygon', arcs: rings.slice(0, 1) };
+    return (country.type === 'Polygon' ? [country.arcs] : country.arcs).map((arcs) => {
+      const topologyPolygon: TopologyPolygon = { type: 'Polygon', arcs };
       const polygon = feature(atlas, topologyPolygon).geometry;
       const isCrimea = geoContains(polygon, CRIMEA_POSITION);
       return { countryCode: isCrimea ? 'UA' : countryCode, topologyPolygon, polygon };
@@ -58,6 +56,14 @@ export function listCountryParts(atlas: Atlas): CountryPart[] {
   });
 }
 
-export function joinParts(parts: CountryPart[]): MultiPolygon {
-  return { type: 'MultiPolygon', coordinates: parts.map(({ polygon }) => polygon.coordinates) };
+/** Joins the parts that match `isIncluded` and removes the borders between them. */
+export function mergeParts(
+  atlas: Atlas,
+  isIncluded: (part: CountryPart) => boolean = () => true,
+): MultiPolygon {
+  const parts = listCountryParts(atlas).filter(isIncluded);
+  return merge(
+    atlas,
+    parts.map((part) => part.topologyPolygon),
+  );
 }

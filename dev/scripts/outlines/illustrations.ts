@@ -1,9 +1,10 @@
 /** These views never change, so they are projected here and the phone only draws the paths. */
 import { geoAzimuthalEqualArea, geoContains, geoGraticule, geoOrthographic, geoPath } from 'd3-geo';
+import type { MultiPolygon } from 'geojson';
 
 import countryCodesByRegion from '@/server/src/tripoint/geography/data/regions.json';
 
-import { type CountryPart, joinParts } from './atlas';
+import { type Atlas, type CountryPart, mergeParts } from './atlas';
 
 type RegionId = keyof typeof countryCodesByRegion;
 
@@ -25,8 +26,8 @@ const REGION_FRAMES: Record<RegionId, RegionFrame> = {
   middle_east: { longitude: 45, latitude: 28, span: 38 },
   north_africa: { longitude: 10, latitude: 26, span: 54 },
   west_central_africa: { longitude: 7, latitude: 6, span: 54 },
-  east_africa: { longitude: 37, latitude: 4, span: 42 },
-  southern_africa: { longitude: 30, latitude: -20, span: 44 },
+  east_africa: { longitude: 38, latitude: -4, span: 48 },
+  southern_africa: { longitude: 26, latitude: -20, span: 40 },
   central_asia: { longitude: 66, latitude: 44, span: 34 },
   south_asia: { longitude: 78, latitude: 22, span: 38 },
   east_asia: { longitude: 110, latitude: 38, span: 60 },
@@ -46,21 +47,23 @@ const GLOBE_PINS: { position: [number, number]; sourceCount: number }[] = [
 
 const DOT_GRID = { west: -168, north: 78, spacing: 4, width: 88, height: 34 };
 
-export function buildRegionThumbnails(parts: CountryPart[]): object {
+export function buildRegionThumbnails(atlas: Atlas): object {
   const entries = Object.entries(REGION_FRAMES).map(([regionId, frame]) => {
     const countryCodes: (string | null)[] = countryCodesByRegion[regionId as RegionId];
-    const regionParts = parts.filter((part) => countryCodes.includes(part.countryCode));
-    const otherParts = parts.filter((part) => !regionParts.includes(part));
+    const isInRegion = (part: CountryPart): boolean => countryCodes.includes(part.countryCode);
     const paths = {
-      regionPath: buildThumbnailPath(regionParts, frame),
-      surroundingPath: buildThumbnailPath(otherParts, frame),
+      regionPath: buildThumbnailPath(mergeParts(atlas, isInRegion), frame),
+      surroundingPath: buildThumbnailPath(
+        mergeParts(atlas, (part) => !isInRegion(part)),
+        frame,
+      ),
     };
     return [regionId, paths];
   });
   return { size: THUMBNAIL_SIZE, regions: Object.fromEntries(entries) };
 }
 
-function buildThumbnailPath(parts: CountryPart[], frame: RegionFrame): string {
+function buildThumbnailPath(land: MultiPolygon, frame: RegionFrame): string {
   const projection = geoAzimuthalEqualArea()
     .rotate([-frame.longitude, -frame.latitude])
     .scale(THUMBNAIL_SIZE / ((frame.span * Math.PI) / 180))
@@ -70,16 +73,16 @@ function buildThumbnailPath(parts: CountryPart[], frame: RegionFrame): string {
       [0, 0],
       [THUMBNAIL_SIZE, THUMBNAIL_SIZE],
     ]);
-  return geoPath(projection).digits(0)(joinParts(parts)) ?? '';
+  return geoPath(projection).digits(0)(land) ?? '';
 }
 
-export function buildGlobe(parts: CountryPart[]): object {
+export function buildGlobe(atlas: Atlas): object {
   const projection = geoOrthographic()
     .rotate([-28, -24])
     .fitSize([GLOBE_SIZE, GLOBE_SIZE], { type: 'Sphere' });
   return {
     size: GLOBE_SIZE,
-    landPath: geoPath(projection).digits(0)(joinParts(parts)),
+    landPath: geoPath(projection).digits(0)(mergeParts(atlas)),
     graticulePath: geoPath(projection).digits(1)(geoGraticule().precision(5)()),
     pins: GLOBE_PINS.map(({ position, sourceCount }) => {
       const [x, y] = projection(position)!.map(Math.round);
@@ -89,9 +92,9 @@ export function buildGlobe(parts: CountryPart[]): object {
 }
 
 /** Each dot is a very short segment, which a round line cap turns into a circle. */
-export function buildDottedWorld(parts: CountryPart[]): object {
+export function buildDottedWorld(atlas: Atlas): object {
   const { west, north, spacing, width, height } = DOT_GRID;
-  const land = joinParts(parts);
+  const land = mergeParts(atlas);
   const segments = [];
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {

@@ -24,7 +24,8 @@ export function buildLocatorShapes(): LocatorShapes {
     precision: PRECISION,
     land: parts.map(({ countryCode, polygon }) => ({
       countryCode,
-      ...encodeShape(polygon.coordinates.flat()),
+      // The exterior ring is enough, since every hole is filled by another country.
+      ...encodeShape(polygon.coordinates[0]!),
     })),
     borders: listBorders(atlas, parts).map(encodeShape),
   };

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { StoryDetail } from '@/adapters/api/generated';
+import { CitationList } from '@/components/citations/CitationList';
+import { CitedMarkdown } from '@/components/citations/CitedMarkdown';
+import type { Citation } from '@/components/citations/InlineCitations';
+import { LockedCard } from '@/components/states/LockedCard';
+import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
+import { TranslateButton } from '@/components/translation/TranslateButton';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { GENERATED_TEXT_LANGUAGE, ORIGIN_ICONS } from '@/domain/generatedText';
+import { useTranslatableTexts } from '@/hooks/translation/useTranslatableTexts';
+import { useAge } from '@/hooks/useAge';
+import { useIsPremium } from '@/hooks/useIsPremium';
+import { usePaywall } from '@/hooks/usePaywall';
+import { joinDetails } from '@/lib/formatters';
+import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme';
+
+export function AnalysisBlock({ story }: { story: StoryDetail }): ReactNode {
+  const { t } = useTranslation('briefs');
+  const isPremium = useIsPremium();
+  const openPaywall = usePaywall();
+
+  if (!isPremium) {
+    return (
+      <LockedCard
+        title={t('analysis.lockedTitle', { count: story.sourceCount })}
+        message={t('analysis.lockedMessage')}
+        onUnlock={() => openPaywall(t('analysis.featureName'))}
+      />
+    );
+  }
+  if (story.analysis === null) return <PendingAnalysis />;
+  return <ReadyAnalysis story={story} markdown={story.analysis} />;
+}
+
+function PendingAnalysis(): ReactNode {
+  const { t } = useTranslation('briefs');
+  const styles = useStyles();
+  return (
+    <Card style={styles.pending}>
+      <View style={styles.titleRow}>
+        <Icon name="timer-sand" color="accentText" />
+        <AppText role="heading" variant="bodyStrong" style={styles.title}>
+          {t('analysis.pendingTitle')}
+        </AppText>
+      </View>
+      <AppText variant="detail" color="textSecondary">
+        {t('analysis.pendingMessage')}
+      </AppText>
+      <Skeleton style={styles.pending}>
+        <SkeletonBlock height={12} />
+        <SkeletonBlock height={12} width="70%" />
+      </Skeleton>
+    </Card>
+  );
+}
+
+function ReadyAnalysis({ story, markdown }: { story: StoryDetail; markdown: string }): ReactNode {
+  const { t } = useTranslation(['briefs', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const translation = useTranslatableTexts([markdown], GENERATED_TEXT_LANGUAGE);
+  const age = useAge(story.analysisGeneratedAt ?? story.verifiedAt);
+  const origin = story.analysisOrigin ?? 'compiled';
+
+  const citations = story.analysisSourceIds.flatMap((sourceId, index): Citation[] => {
+    const article = story.sources.find(({ id }) => id === sourceId);
+    if (!article) return [];
+    const page = { url: article.url, title: article.outlet };
+    const onPress = (): void => navigation.navigate('Browser', page);
+    return [{ citationNumber: index + 1, title: article.outlet, onPress }];
+  });
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.titleRow, styles.header]}>
+        <Icon name={ORIGIN_ICONS[origin]} color="accentText" />
+        <AppText role="heading" variant="bodyStrong" style={styles.title}>
+          {t(`analysis.title.${origin}`)}
+        </AppText>
+        <TranslateButton translation={translation} appearance="text" />
+      </View>
+      <CitedMarkdown markdown={translation.texts.join('')} citations={citations} />
+      <AppText variant="caption" color="textSecondary" style={styles.origin}>
+        {joinDetails([t(`common:origin.${origin}`), age])}
+      </AppText>
+      <CitationList citations={citations} style={styles.citations} />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { paddingTop: SPACING.xs, paddingBottom: 0 },
+  pending: { gap: SPACING.sm },
+  header: { minHeight: MIN_TOUCH_SIZE },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  origin: { marginVertical: SPACING.md },
+  citations: { marginHorizontal: -SPACING.lg, borderTopWidth: 1, borderColor: colors.border },
+}));

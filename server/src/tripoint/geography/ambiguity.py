@@ -7,22 +7,22 @@ from tripoint.geography.gazetteer import Location, LocationKind
 from tripoint.geography.regions import get_region_id
 from tripoint.geography.words import load_word_list, normalize_word
 
-# Below this prominence, too many cities share their name with a person, a company or a word.
-MIN_UNAMBIGUOUS_PROMINENCE = 300_000
 # Title case leaves short function words in lower case.
 MAX_FUNCTION_WORD_LENGTH = 4
 
 _AMBIGUOUS_WORDS = load_word_list("ambiguous_words")
 _AMBIGUOUS_PERSONAL_NAMES = load_word_list("ambiguous_personal_names")
 _LOCATIONS_USED_AS_GIVEN_NAMES = load_word_list("locations_used_as_given_names")
-_PERSON_PREFIXES = load_word_list("given_names") | load_word_list("personal_titles")
+_GIVEN_NAMES = load_word_list("given_names")
+_PERSONAL_TITLES = load_word_list("personal_titles")
 _PERSONAL_NOUNS = load_word_list("personal_nouns")
-_LOCATIVE_PREPOSITIONS = load_word_list("locative_prepositions")
+_LOCATIVE_WORDS = load_word_list("locative_prepositions", "directions", "impact_verbs")
 _SITE_NOUNS = load_word_list("site_nouns")
 _EVENT_NOUNS = load_word_list("event_nouns")
 _STATE_NOUNS = load_word_list("state_nouns")
 _TARGET_VERBS = load_word_list("target_verbs")
-_DIRECTIONS = load_word_list("directions")
+_SETTLEMENT_NOUNS = load_word_list("settlement_nouns")
+_MODIFIERS = load_word_list("modifiers", "directions", "site_nouns")
 
 
 class NameMatch(NamedTuple):
@@ -44,41 +44,57 @@ class NameMatch(NamedTuple):
 
 
 def is_location(match: NameMatch, location: Location, other_matches: Sequence[NameMatch]) -> bool:
-    if location.kind is LocationKind.DEMONYM:
-        return True
     if _is_personal_name(match, location):
         return False
-    if not _is_ambiguous(match, location):
-        return True
-    if location.kind is LocationKind.COUNTRY:
-        return _has_locative_context(match) or _has_state_context(match, location, other_matches)
-    if _is_title_case(match.tokens) and match.key not in _AMBIGUOUS_PERSONAL_NAMES:
+    if location.kind is LocationKind.CITY and _ends_longer_name(match, other_matches):
         return False
-    return _has_locative_context(match) or (
+    if match.key in _AMBIGUOUS_WORDS:
+        return _has_locative_context(match) and not _is_title_case(match.tokens)
+    if match.key in _AMBIGUOUS_PERSONAL_NAMES:
+        return _has_locative_context(match) or _has_state_context(match, location, other_matches)
+    return not location.is_minor or _is_minor_city_confirmed(match, location, other_matches)
+
+
+def _is_minor_city_confirmed(
+    match: NameMatch, city: Location, other_matches: Sequence[NameMatch]
+) -> bool:
+    """Naming the city's region makes up for title case or for a weaker context."""
+    if _is_title_case(match.tokens):
+        return _has_locative_context(match) and _is_region_named(city, other_matches)
+    has_weak_context = (
         normalize_word(match.get_previous_token()) in _TARGET_VERBS
-        and _is_region_named(location, other_matches)
+        or normalize_word(match.get_next_token()) in _EVENT_NOUNS
+    )
+    # Most small US cities are named after a person: "US senator attacks Sherman".
+    return _has_locative_context(match) or (
+        has_weak_context and city.country_code != "US" and _is_region_named(city, other_matches)
     )
 
 
-def _is_ambiguous(match: NameMatch, location: Location) -> bool:
+def _ends_longer_name(match: NameMatch, other_matches: Sequence[NameMatch]) -> bool:
+    """Recognise "joins Borussia Dortmund", but not "in North London" or "the Paris-Berlin line"."""
+    previous_token = match.get_previous_token()
     return (
-        match.key in _AMBIGUOUS_WORDS
-        or match.key in _AMBIGUOUS_PERSONAL_NAMES
-        or (location.prominence < MIN_UNAMBIGUOUS_PROMINENCE and not location.is_capital)
+        previous_token.istitle()
+        and match.get_previous_token(2).isalnum()
+        and normalize_word(previous_token) not in _MODIFIERS
+        and all(other.end_index != match.start_index for other in other_matches)
+        and not _is_title_case(match.tokens)
+        and not _has_locative_context(match)
     )
 
 
 def _is_personal_name(match: NameMatch, location: Location) -> bool:
-    """Recognise "Mr Houston", "Whitney Houston" and "Sydney Example"."""
+    """Recognise a title or given name before the match, or a surname after it."""
     if match.key in _LOCATIONS_USED_AS_GIVEN_NAMES and _is_followed_by_proper_noun(match):
         return True
-    can_be_surname = location.kind is LocationKind.CITY or match.key in _AMBIGUOUS_PERSONAL_NAMES
     previous_token = match.get_previous_token()
-    return (
-        can_be_surname
-        and previous_token.istitle()
-        and normalize_word(previous_token) in _PERSON_PREFIXES
-    )
+    if not previous_token.istitle():
+        return False
+    # A title can precede a country in title case: "Envoy Tells President China Is Ready".
+    can_follow_title = location.kind is LocationKind.CITY or match.key in _AMBIGUOUS_PERSONAL_NAMES
+    previous_word = normalize_word(previous_token)
+    return previous_word in _GIVEN_NAMES or (can_follow_title and previous_word in _PERSONAL_TITLES)
 
 
 def _is_followed_by_proper_noun(match: NameMatch) -> bool:
@@ -97,10 +113,10 @@ def _has_locative_context(match: NameMatch) -> bool:
     next_word = normalize_word(match.get_next_token())
     if next_word in _PERSONAL_NOUNS or _is_followed_by_proper_noun(match):
         return False
-    if previous_word in _LOCATIVE_PREPOSITIONS or previous_word in _DIRECTIONS:
+    if previous_word in _LOCATIVE_WORDS:
         return True
     if previous_word == "of":
-        return normalize_word(match.get_previous_token(2)) in {"city", "town", "village", "port"}
+        return normalize_word(match.get_previous_token(2)) in _SETTLEMENT_NOUNS
     # The first word is capitalised in any case: "Mobile hospital opens".
     is_leading_word = match.start_index == 0 and match.key in _AMBIGUOUS_WORDS
     return next_word in _SITE_NOUNS and not is_leading_word
@@ -110,6 +126,8 @@ def _has_state_context(
     match: NameMatch, location: Location, other_matches: Sequence[NameMatch]
 ) -> bool:
     """Recognise "Jordan's army" and "Jordan and Syria"."""
+    if location.kind is not LocationKind.COUNTRY:
+        return False
     next_token = match.get_next_token(2 if match.get_next_token() == "s" else 1)
     return normalize_word(next_token) in _STATE_NOUNS or _is_region_named(location, other_matches)
 

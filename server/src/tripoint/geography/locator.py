@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from tripoint.geography.countries import Country, get_country
 from tripoint.geography.gazetteer import Location, LocationKind
 from tripoint.geography.regions import RegionId, get_region_id
-from tripoint.geography.scoring import ScoredLocation, score_locations
+from tripoint.geography.scoring import INDIRECT_SCORE, ScoredLocation, score_locations
 
 # A city or an area replaces its country as the pin only with this share of the country's score,
 # so that one headline's local angle does not move a national story.
@@ -52,7 +52,7 @@ def _choose_pin(
     total_scores: Counter[Country | Location] = Counter()
     for scored_locations in scored_headlines:
         headline_scores: Counter[Country | Location] = Counter()
-        for location, score, _ in scored_locations:
+        for location, score in scored_locations:
             territory = get_country(location.country_code or "") or location
             headline_scores[territory] = max(headline_scores[territory], score)
         total_scores += headline_scores
@@ -61,8 +61,8 @@ def _choose_pin(
     territory, total_score = total_scores.most_common(1)[0]
     if isinstance(territory, Location):
         return _build_water_pin(territory, country_codes)
-    location = _find_specific_location(scored_headlines, territory, total_score)
-    return _build_land_pin(territory, location)
+    specific_location = _find_specific_location(scored_headlines, territory, total_score)
+    return _build_land_pin(territory, specific_location)
 
 
 def _find_specific_location(
@@ -71,8 +71,8 @@ def _find_specific_location(
     """Return the best-supported city of `country`, else its best-supported area."""
     scores: Counter[Location] = Counter()
     for scored_locations in scored_headlines:
-        for location, score, is_actor in scored_locations:
-            if location.country_code == country.code and not is_actor:
+        for location, score in scored_locations:
+            if location.country_code == country.code and score > INDIRECT_SCORE:
                 scores[location] += score
     for kind in (LocationKind.CITY, LocationKind.AREA):
         for location, score in scores.most_common():

@@ -39,8 +39,10 @@ class Mention:
 
 def find_mentions(headline: str) -> list[Mention]:
     """Return the mentions in reading order. `headline` must keep its capitals."""
+    matches = list(_match_names(TOKEN_PATTERN.findall(headline)))
+    if not matches:
+        return []
     token_matches = list(TOKEN_PATTERN.finditer(headline))
-    matches = list(_match_names([token_match[0] for token_match in token_matches]))
     mentions = []
     for match in matches:
         location = _resolve_match(match, [other for other in matches if other.key != match.key])
@@ -51,22 +53,13 @@ def find_mentions(headline: str) -> list[Mention]:
 
 
 def _match_names(tokens: list[str]) -> Iterator[NameMatch]:
-    """Yield the longest gazetteer name at each capitalised token, without overlaps."""
+    """Yield the gazetteer names that start with a capital. "US" matches, but "Us" does not."""
     gazetteer = load_gazetteer()
-    next_index = 0
-    for start_index, token in enumerate(tokens):
-        if start_index < next_index or not token[0].isupper():
-            continue
-        max_word_count = gazetteer.max_word_counts_by_first_word.get(normalize_word(token), 0)
-        for end_index in range(min(start_index + max_word_count, len(tokens)), start_index, -1):
-            key = " ".join(map(normalize_word, tokens[start_index:end_index]))
-            locations = gazetteer.locations_by_key.get(key)
-            if locations is None or (key in gazetteer.acronym_keys and not token.isupper()):
-                continue
-            if locations:
-                yield NameMatch(key, locations, tokens, start_index, end_index)
-            next_index = end_index
-            break
+    start_indexes = [index for index, token in enumerate(tokens) if token[0].isupper()]
+    for key, start_index, end_index in gazetteer.names.find_phrases(tokens, start_indexes):
+        locations = gazetteer.names.values_by_key[key]
+        if locations and (key not in gazetteer.acronym_keys or tokens[start_index].isupper()):
+            yield NameMatch(key, locations, tokens, start_index, end_index)
 
 
 def _resolve_match(match: NameMatch, other_matches: Sequence[NameMatch]) -> Location | None:

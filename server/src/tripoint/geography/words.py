@@ -3,7 +3,6 @@
 import re
 import tomllib
 import unicodedata
-from collections.abc import Iterable
 from functools import lru_cache
 
 from tripoint.geography.data_files import read_data_file, split_list
@@ -18,6 +17,8 @@ _WORD_LISTS = tomllib.loads(read_data_file("words.toml"))
 @lru_cache(maxsize=50_000)
 def normalize_word(word: str) -> str:
     """Remove case, accents and Cyrillic case endings."""
+    if word.isascii():
+        return word.lower()
     characters = unicodedata.normalize("NFKD", word.casefold())
     unaccented_word = "".join(item for item in characters if not unicodedata.combining(item))
     return _CYRILLIC_CASE_ENDING_PATTERN.sub("", unaccented_word)
@@ -32,14 +33,8 @@ def build_key(name: str) -> str:
     return " ".join(split_words(name))
 
 
-def count_max_words(keys: Iterable[str]) -> dict[str, int]:
-    """Map each first word to the word count of the longest key that starts with it."""
-    max_word_counts: dict[str, int] = {}
-    for key in keys:
-        words = key.split(" ")
-        max_word_counts[words[0]] = max(len(words), max_word_counts.get(words[0], 0))
-    return max_word_counts
-
-
-def load_word_list(list_name: str) -> frozenset[str]:
-    return frozenset(build_key(item) for item in split_list(_WORD_LISTS[list_name]))
+def load_word_list(*list_names: str) -> frozenset[str]:
+    """Return the union of the named lists of words.toml."""
+    return frozenset(
+        build_key(item) for list_name in list_names for item in split_list(_WORD_LISTS[list_name])
+    )

@@ -9,7 +9,8 @@ from functools import cache
 from importlib.resources import files
 
 from tripoint.geography.data_files import split_list
-from tripoint.geography.words import build_key, count_max_words, split_words
+from tripoint.geography.phrase_index import PhraseIndex
+from tripoint.geography.words import TOKEN_PATTERN, build_key
 
 
 class Category(StrEnum):
@@ -28,13 +29,13 @@ TERM_WEIGHTS = {"decisive": 8, "strong": 3, "weak": 1}
 SECTION_WEIGHT = 5
 HINT_WEIGHT = 2
 DEFAULT_CATEGORY = Category.POLITICS
-# On equal scores the narrower category wins.
+# On equal scores the earlier category wins.
 TIE_BREAK_ORDER = (
     Category.SANCTIONS,
     Category.NUCLEAR,
     Category.SECURITY,
-    Category.CONFLICT,
     Category.POLITICS,
+    Category.CONFLICT,
     Category.BUSINESS,
     Category.ENTERTAINMENT,
     Category.SCITECH,
@@ -43,8 +44,7 @@ TIE_BREAK_ORDER = (
 
 @dataclass(frozen=True, slots=True)
 class Vocabulary:
-    weights_by_term: dict[str, dict[Category, int]]
-    max_word_counts_by_first_word: dict[str, int]
+    term_weights: PhraseIndex[dict[Category, int]]
     categories_by_section: dict[str, Category]
 
 
@@ -58,8 +58,7 @@ def classify_story(
     vocabulary = _load_vocabulary()
     scores: Counter[str] = Counter()
     for headline in headlines:
-        for term in set(_find_terms(split_words(headline), vocabulary)):
-            scores.update(vocabulary.weights_by_term[term])
+        scores.update(_score_terms(headline, vocabulary))
     for hint in hints:
         scores[hint] += HINT_WEIGHT
     for url in urls:
@@ -69,18 +68,14 @@ def classify_story(
     return category if scores[category] else DEFAULT_CATEGORY
 
 
-def _find_terms(words: list[str], vocabulary: Vocabulary) -> Iterator[str]:
-    """Yield the longest term at each word, without overlaps."""
-    next_index = 0
-    for start_index, word in enumerate(words):
-        if start_index < next_index:
-            continue
-        for word_count in range(vocabulary.max_word_counts_by_first_word.get(word, 0), 0, -1):
-            term = " ".join(words[start_index : start_index + word_count])
-            if term in vocabulary.weights_by_term:
-                yield term
-                next_index = start_index + word_count
-                break
+def _score_terms(headline: str, vocabulary: Vocabulary) -> Counter[str]:
+    """Sum the weights of the headline's distinct terms."""
+    tokens = TOKEN_PATTERN.findall(headline)
+    phrases = vocabulary.term_weights.find_phrases(tokens, range(len(tokens)))
+    scores: Counter[str] = Counter()
+    for term in {term for term, _, _ in phrases}:
+        scores.update(vocabulary.term_weights.values_by_key[term])
+    return scores
 
 
 def _find_section_category(url: str, vocabulary: Vocabulary) -> Category | None:
@@ -103,7 +98,7 @@ def _load_vocabulary() -> Vocabulary:
                 weights_by_term[term].setdefault(category, weight)
         for section in split_list(document[category]["sections"]):
             categories_by_section[section] = category
-    return Vocabulary(weights_by_term, count_max_words(weights_by_term), categories_by_section)
+    return Vocabulary(PhraseIndex(weights_by_term), categories_by_section)
 
 
 def _inflect_terms(term_list: str) -> Iterator[str]:

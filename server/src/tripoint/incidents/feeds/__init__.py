@@ -1,0 +1,1 @@
+"""Parsers of the dispatch feeds and traffic camera lists."""

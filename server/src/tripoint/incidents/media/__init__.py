@@ -1,0 +1,1 @@
+"""Audio clips and photos: validation, files, signed URLs and their routes."""

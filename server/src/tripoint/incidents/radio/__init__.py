@@ -1,0 +1,1 @@
+"""Radio calls from the operator's receivers: upload, transcription and attachment."""

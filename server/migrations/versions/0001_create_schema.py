@@ -11,6 +11,22 @@ down_revision: str | None = None
 
 def upgrade() -> None:
     op.create_table(
+        "aircraft",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("callsign", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lon", sa.Float(), nullable=False),
+        sa.Column("altitude_ft", sa.Integer(), nullable=True),
+        sa.Column("is_on_ground", sa.Boolean(), nullable=False),
+        sa.Column("heading_deg", sa.Integer(), nullable=True),
+        sa.Column("seen_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("type", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("registration", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("speed_kt", sa.Integer(), nullable=True),
+        sa.Column("track", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "brief",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -125,6 +141,66 @@ def upgrade() -> None:
     op.create_index(
         "ix_incident_status_source_id", "incident", ["status", "source_id"], unique=False
     )
+    op.create_table(
+        "map_feature",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("source_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("dataset", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "layer_id",
+            sa.Enum(
+                "verified_news",
+                "conflict_zones",
+                "earthquakes",
+                "wildfires",
+                "intelligence_hotspots",
+                "storms",
+                "volcanoes",
+                "floods",
+                "us_incidents",
+                "us_weather_alerts",
+                "military_aircraft",
+                "military_bases",
+                "nuclear_sites",
+                "undersea_cables",
+                "pipelines",
+                "chokepoints",
+                "cyber_threats",
+                name="layerid",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "severity",
+            sa.Enum(
+                "low", "medium", "high", "critical", name="severity", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("geometry", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("longitude", sa.Float(), nullable=False),
+        sa.Column("latitude", sa.Float(), nullable=False),
+        sa.Column("country_codes", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("region_ids", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("content_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("id", "source_id"),
+    )
+    op.create_index("ix_map_feature_layer", "map_feature", ["layer_id"], unique=False)
+    op.create_index(
+        "ix_map_feature_regions",
+        "map_feature",
+        ["region_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_map_feature_source_id"), "map_feature", ["source_id"], unique=False)
     op.create_table(
         "news_outage_hour",
         sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -304,6 +380,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("email"),
     )
     op.create_table(
+        "weather_zone",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "geometry", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("fetched_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "dispatch_clip",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("incident_id", sa.Uuid(), nullable=True),
@@ -471,6 +556,7 @@ def upgrade() -> None:
         sa.Column("summary", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("wire_agency", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("published_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("retitled_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("duplicate_of_id", sa.Uuid(), nullable=True),
         sa.Column(
             "duplicate_reason",
@@ -573,6 +659,7 @@ def downgrade() -> None:
     op.drop_table("entitlement")
     op.drop_index(op.f("ix_dispatch_clip_incident_id"), table_name="dispatch_clip")
     op.drop_table("dispatch_clip")
+    op.drop_table("weather_zone")
     op.drop_table("user_account")
     op.drop_index(op.f("ix_traffic_camera_lat"), table_name="traffic_camera")
     op.drop_table("traffic_camera")
@@ -601,9 +688,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_purchase_next_check_at"), table_name="purchase")
     op.drop_table("purchase")
     op.drop_table("news_outage_hour")
+    op.drop_index(op.f("ix_map_feature_source_id"), table_name="map_feature")
+    op.drop_index("ix_map_feature_regions", table_name="map_feature", postgresql_using="gin")
+    op.drop_index("ix_map_feature_layer", table_name="map_feature")
+    op.drop_table("map_feature")
     op.drop_index("ix_incident_status_source_id", table_name="incident")
     op.drop_index(op.f("ix_incident_confirmed_at"), table_name="incident")
     op.drop_table("incident")
     op.drop_table("clustering_state")
     op.drop_index(op.f("ix_brief_cutoff_at"), table_name="brief")
     op.drop_table("brief")
+    op.drop_table("aircraft")

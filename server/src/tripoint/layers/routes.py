@@ -1,3 +1,124 @@
-from fastapi import APIRouter
+from datetime import timedelta
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Request, Response
+from pydantic import BeforeValidator
+
+from tripoint.accounts.viewer import Viewer, ViewerDependency
+from tripoint.dependencies import ContextDependency
+from tripoint.errors import NotFoundError, PremiumRequiredError
+from tripoint.layers.aircraft.bounding_box import WORLD, parse_bounding_box
+from tripoint.layers.aircraft.queries import load_aircraft
+from tripoint.layers.definitions import FREE_LAYER_IDS, LayerId, find_layer_id, get_layer_topic
+from tripoint.layers.features import find_feature_detail, list_layer_features
+from tripoint.layers.overview import load_layer_list
+from tripoint.layers.schemas import AircraftList, FeatureDetail, LayerList, MapFeatureCollection
+from tripoint.live.responses import serve_cached_response
+from tripoint.news.visibility import STORIES_TOPIC
+from tripoint.schemas import StorableText
+
+SHORT_TTL = timedelta(seconds=10)
+"""For responses that change without a write: aircraft expire, and sources become delayed."""
+LAYER_TOPICS = frozenset(map(get_layer_topic, LayerId))
 
 router = APIRouter(tags=["layers"])
+
+
+def split_layer_ids(values: list[str]) -> list[str]:
+    return " ".join(values).replace(",", " ").split()
+
+
+def require_layer_access(viewer: Viewer, layer_id: LayerId) -> None:
+    if layer_id not in FREE_LAYER_IDS and not viewer.is_premium:
+        raise PremiumRequiredError(f"layer {layer_id}")
+
+
+@router.get("/layers", response_model=LayerList)
+async def list_layers(request: Request, context: ContextDependency) -> Response:
+    return await serve_cached_response(
+        request,
+        key="layers",
+        topics=LAYER_TOPICS,
+        build=lambda: load_layer_list(context),
+        ttl=SHORT_TTL,
+    )
+
+
+@router.get("/features", response_model=MapFeatureCollection)
+async def list_features(
+    request: Request,
+    context: ContextDependency,
+    viewer: ViewerDependency,
+    layers: Annotated[
+        list[LayerId],
+        Query(min_length=1, description="Layer ids, comma-separated or repeated."),
+        BeforeValidator(split_layer_ids),
+    ],
+) -> Response:
+    layer_ids = sorted(set(layers))
+    for layer_id in layer_ids:
+        require_layer_access(viewer, layer_id)
+
+    async def build_collection() -> MapFeatureCollection:
+        now = context.services.clock.now()
+        features = []
+        async with context.begin_transaction() as session:
+            for layer_id in layer_ids:
+                features += await list_layer_features(session, layer_id, now)
+        return MapFeatureCollection(features=features)
+
+    topics = [get_layer_topic(layer_id) for layer_id in layer_ids]
+    key = ("features", *layer_ids)
+    return await serve_cached_response(request, key=key, topics=topics, build=build_collection)
+
+
+@router.get("/features/{feature_id}", response_model=FeatureDetail)
+async def get_feature(
+    request: Request, context: ContextDependency, viewer: ViewerDependency, feature_id: StorableText
+) -> Response:
+    layer_id = find_layer_id(feature_id)
+    if layer_id is None:
+        raise NotFoundError("feature", feature_id)
+    require_layer_access(viewer, layer_id)
+
+    async def build_detail() -> FeatureDetail:
+        now = context.services.clock.now()
+        async with context.begin_transaction() as session:
+            detail = await find_feature_detail(session, layer_id, feature_id, now)
+        if detail is None:
+            raise NotFoundError("feature", feature_id)
+        return detail if viewer.is_premium else detail.model_copy(update={"details": None})
+
+    return await serve_cached_response(
+        request,
+        key=("feature", feature_id, viewer.is_premium),
+        topics=[get_layer_topic(layer_id), STORIES_TOPIC],
+        build=build_detail,
+    )
+
+
+@router.get("/aircraft", response_model=AircraftList)
+async def list_aircraft(
+    request: Request,
+    context: ContextDependency,
+    viewer: ViewerDependency,
+    bbox: Annotated[
+        str | None,
+        Query(description="`west,south,east,north`; west > east crosses the antimeridian."),
+    ] = None,
+) -> Response:
+    box = WORLD if bbox is None else parse_bounding_box(bbox)
+
+    async def build_list() -> AircraftList:
+        now = context.services.clock.now()
+        async with context.begin_transaction() as session:
+            items = await load_aircraft(session, box, now, is_premium=viewer.is_premium)
+        return AircraftList(items=items)
+
+    return await serve_cached_response(
+        request,
+        key=("aircraft", box, viewer.is_premium),
+        topics=[get_layer_topic(LayerId.MILITARY_AIRCRAFT)],
+        build=build_list,
+        ttl=SHORT_TTL,
+    )

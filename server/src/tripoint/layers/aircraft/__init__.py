@@ -1,0 +1,1 @@
+"""Live military aircraft."""

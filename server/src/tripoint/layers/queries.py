@@ -1,0 +1,84 @@
+"""Reads of stored features."""
+
+from collections.abc import Iterable, Sequence
+from datetime import datetime
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tripoint.geography.regions import RegionId
+from tripoint.layers.definitions import LayerId
+from tripoint.layers.records import group_items
+from tripoint.layers.schemas import FeatureProperties, MapFeature
+from tripoint.layers.severity import get_highest_severity, get_severity_rank
+from tripoint.layers.tables import StoredFeature
+
+
+def is_feature_current(now: datetime) -> ColumnElement[bool]:
+    return col(StoredFeature.expires_at).is_(None) | (col(StoredFeature.expires_at) > now)
+
+
+async def load_feature_rows(
+    session: AsyncSession, condition: ColumnElement[bool], now: datetime
+) -> Sequence[StoredFeature]:
+    statement = (
+        select(StoredFeature)
+        .where(condition, is_feature_current(now))
+        .order_by(col(StoredFeature.id), col(StoredFeature.source_id))
+    )
+    return (await session.exec(statement)).all()
+
+
+async def count_stored_features(session: AsyncSession, now: datetime) -> dict[LayerId, int]:
+    statement = (
+        select(col(StoredFeature.layer_id), func.count(col(StoredFeature.id).distinct()))
+        .where(is_feature_current(now))
+        .group_by(col(StoredFeature.layer_id))
+    )
+    return dict((await session.exec(statement)).all())
+
+
+async def list_region_features(
+    session: AsyncSession, region_id: RegionId, layer_ids: Iterable[LayerId], now: datetime
+) -> list[FeatureProperties]:
+    """Return the region's current features of `layer_ids`: most severe first, then latest."""
+    is_in_region = col(StoredFeature.region_ids).contains([region_id.value])
+    condition = is_in_region & col(StoredFeature.layer_id).in_(list(layer_ids))
+    features = build_map_features(await load_feature_rows(session, condition, now))
+    return sorted(
+        (feature.properties for feature in features),
+        key=lambda item: (get_severity_rank(item.severity), item.started_at),
+        reverse=True,
+    )
+
+
+def build_map_features(rows: Iterable[StoredFeature]) -> list[MapFeature]:
+    return [build_map_feature(group) for group in group_items(rows, lambda row: row.id).values()]
+
+
+def build_map_feature(rows: Sequence[StoredFeature]) -> MapFeature:
+    """Combine the sources' accounts of one feature, preferring a track to a point."""
+    outlined = next((row for row in rows if row.geometry["type"] != "Point"), None)
+    primary = outlined or rows[0]
+    latest = max(rows, key=lambda row: row.updated_at)
+    return MapFeature(
+        geometry=primary.geometry,
+        properties=FeatureProperties(
+            id=primary.id,
+            layer_id=primary.layer_id,
+            title=primary.title,
+            severity=get_highest_severity(*(row.severity for row in rows)),
+            started_at=min(row.started_at for row in rows),
+            updated_at=latest.updated_at,
+            anchor=(latest.longitude, latest.latitude) if outlined else None,
+        ),
+    )
+
+
+def merge_details(rows: Sequence[StoredFeature]) -> dict[str, object]:
+    """Take each detail field from the first of `rows` that has a value for it."""
+    details = dict(rows[0].details)
+    for row in rows[1:]:
+        details |= {key: value for key, value in row.details.items() if details[key] in (None, [])}
+    return details

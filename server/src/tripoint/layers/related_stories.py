@@ -1,0 +1,96 @@
+"""Finds the verified stories that are about a stored feature."""
+
+import math
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, func, or_
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tripoint.geography.geometry import compute_bounds
+from tripoint.layers.definitions import LayerId
+from tripoint.layers.schemas import MapFeature
+from tripoint.layers.severity import Severity
+from tripoint.layers.story_features import list_visible_stories
+from tripoint.news.categories import Category
+from tripoint.news.schemas import StorySummary
+from tripoint.news.tables import Story
+
+MAX_RELATED_STORY_COUNT = 5
+KM_PER_DEGREE = 111.0
+EARTHQUAKE_TIME_TOLERANCE = timedelta(minutes=30)
+"""Allows for feeds that round their publication times down."""
+
+
+@dataclass(frozen=True)
+class RelationRule:
+    """A story is related if it is on the subject and is located near the feature."""
+
+    subject: ColumnElement[bool]
+    radius_km: float
+    accepts_country_pin: bool = True
+    """Whether a story that is pinned only to the feature's country can be about it."""
+
+
+def match_headline(pattern: str) -> ColumnElement[bool]:
+    """Match headlines with a word that starts with `pattern`."""
+    return col(Story.headline).regexp_match(rf"\m({pattern})", "i")
+
+
+RELATION_RULES = {
+    LayerId.CONFLICT_ZONES: RelationRule(col(Story.category) == Category.CONFLICT, 25),
+    LayerId.EARTHQUAKES: RelationRule(
+        match_headline("(earth)?quake|tremor|aftershock|tsunami"), 300
+    ),
+    LayerId.WILDFIRES: RelationRule(match_headline("(wild|bush|brush |forest )fire"), 120),
+    LayerId.STORMS: RelationRule(match_headline("hurricane|typhoon|cyclone|tropical storm"), 500),
+    LayerId.VOLCANOES: RelationRule(match_headline("volcan|eruption|lava|ash (cloud|plume)"), 150),
+    LayerId.FLOODS: RelationRule(match_headline("flood|monsoon|torrential"), 300),
+    LayerId.US_WEATHER_ALERTS: RelationRule(
+        match_headline("storm|tornado|hurricane|blizzard|flood|heat ?wave"), 100, False
+    ),
+    LayerId.MILITARY_BASES: RelationRule(match_headline(r"(air)?bases?\M|airfield"), 40, False),
+    LayerId.NUCLEAR_SITES: RelationRule(
+        match_headline("reactor|nuclear (power|plant|site|station|facilit)"), 70, False
+    ),
+    LayerId.UNDERSEA_CABLES: RelationRule(match_headline(r"cables?\M(?! car)"), 150, False),
+    LayerId.PIPELINES: RelationRule(match_headline("pipeline"), 50, False),
+    LayerId.CYBER_THREATS: RelationRule(match_headline("cyber|hack|ransomware|botnet|malware"), 0),
+}
+
+
+async def list_related_stories(
+    session: AsyncSession, feature: MapFeature, country_codes: Sequence[str], now: datetime
+) -> list[StorySummary]:
+    properties = feature.properties
+    rule = RELATION_RULES[properties.layer_id]
+    alternatives = [
+        is_story_near(feature, rule.radius_km),
+        match_headline(rf"{re.escape(properties.title)}\M"),
+    ]
+    is_in_country = col(Story.country_code).in_(country_codes)
+    if properties.layer_id is LayerId.CYBER_THREATS:
+        alternatives.append(is_in_country)
+    # A country has many minor events, and its coverage is about the larger ones.
+    elif rule.accepts_country_pin and properties.severity is not Severity.LOW:
+        alternatives.append(is_in_country & col(Story.is_location_approximate))
+
+    conditions = [rule.subject, or_(*alternatives)]
+    if properties.layer_id is LayerId.EARTHQUAKES:
+        earliest_time = properties.started_at - EARTHQUAKE_TIME_TOLERANCE
+        conditions.append(col(Story.first_seen) >= earliest_time)
+    return await list_visible_stories(session, now, *conditions, limit=MAX_RELATED_STORY_COUNT)
+
+
+def is_story_near(feature: MapFeature, radius_km: float) -> ColumnElement[bool]:
+    """Match stories pinned within `radius_km` of the feature's bounding box."""
+    west, south, east, north = compute_bounds(feature.geometry)
+    latitude_margin = radius_km / KM_PER_DEGREE
+    longitude_margin = latitude_margin / max(math.cos(math.radians((south + north) / 2)), 0.1)
+    longitude_offset = func.abs(col(Story.longitude) - (west + east) / 2)
+    wrapped_offset = func.least(longitude_offset, func.abs(360 - longitude_offset))
+    is_near_latitude = col(Story.latitude).between(south - latitude_margin, north + latitude_margin)
+    return is_near_latitude & (wrapped_offset <= (east - west) / 2 + longitude_margin)

@@ -15,6 +15,9 @@ const STYLE_URLS: Record<MapStyle, string> = {
   light: 'mapbox://styles/mapbox/light-v11',
 };
 
+/** The interface languages in which Mapbox has labels. Another locale is a native error. */
+const LABEL_LANGUAGES = ['en', 'fr', 'es', 'de', 'pt'];
+
 const LOGO_WIDTH = 88;
 
 const IMAGES = Object.fromEntries(
@@ -65,7 +68,7 @@ function StyledMap({
       {...(hasStyleFailed
         ? { styleJSON: buildBlankStyle(mapStyle) }
         : { styleURL: STYLE_URLS[mapStyle] })}
-      localizeLabels={{ locale: language }}
+      localizeLabels={{ locale: LABEL_LANGUAGES.includes(language) ? language : 'en' }}
       projection="mercator"
       // A SurfaceView cannot be clipped or scrolled, which an embedded map needs.
       surfaceView={isInteractive}
@@ -101,3 +104,5 @@ function buildBlankStyle(mapStyle: MapStyle): string {
     ],
   });
 }
+
+const styles = StyleSheet.create({ map: { flex: 1 } });

@@ -1,14 +1,21 @@
 import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { Feature, FeatureCollection } from 'geojson';
-import { type ComponentProps, memo, type ReactElement, type ReactNode, useRef } from 'react';
+import {
+  type ComponentProps,
+  type JSXElementConstructor,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useRef,
+} from 'react';
 import { PixelRatio, Platform } from 'react-native';
 
 import { type MapSource, type MapViewProps, MAX_ZOOM, type StyleLayer } from '@/domain/map/mapView';
 
 type ShapeSourceProps = ComponentProps<typeof ShapeSource>;
-type LayerFilter = ComponentProps<typeof FillLayer>['filter'];
+type LayerProps = Omit<ComponentProps<typeof FillLayer>, 'style'> & { style?: object };
 
-const LAYER_COMPONENTS = {
+const LAYER_COMPONENTS: Record<StyleLayer['type'], JSXElementConstructor<LayerProps>> = {
   fill: FillLayer,
   line: LineLayer,
   circle: CircleLayer,
@@ -66,13 +73,28 @@ function buildHitbox(size: number): ShapeSourceProps['hitbox'] {
   return { width: side, height: side };
 }
 
-function renderLayer({ id, type, filter, minzoom, layout, paint }: StyleLayer): ReactElement {
+function renderLayer({
+  id,
+  type,
+  filter,
+  minzoom,
+  maxzoom,
+  layout,
+  paint,
+}: StyleLayer): ReactElement {
   const Layer = LAYER_COMPONENTS[type];
   const style = Object.fromEntries(
     Object.entries({ ...layout, ...paint }).map(([name, value]) => [toCamelCase(name), value]),
   );
   return (
-    <Layer key={id} id={id} filter={filter as LayerFilter} minZoomLevel={minzoom} style={style} />
+    <Layer
+      key={id}
+      id={id}
+      filter={filter as LayerProps['filter']}
+      minZoomLevel={minzoom}
+      maxZoomLevel={maxzoom}
+      style={style}
+    />
   );
 }
 

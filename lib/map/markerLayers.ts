@@ -5,8 +5,7 @@ import type { Palette } from '@/lib/theme';
 
 /** Layers read each feature's `color` and `glyph` properties, so one set serves every map layer. */
 export const FEATURE_COLOR: ExpressionSpecification = ['to-color', ['get', 'color']];
-export const IS_CLUSTER: ExpressionSpecification = ['has', 'point_count'];
-export const IS_SINGLE: ExpressionSpecification = ['!', IS_CLUSTER];
+export const IS_POINT: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 export const LABEL_FONT = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
 
 /** Markers are drawn smaller at world zoom, where they are densest. */
@@ -20,7 +19,7 @@ export function buildRingLayers(id: string, colors: Palette, radius: number): St
     {
       id: `${id}-ring`,
       type: 'circle',
-      filter: IS_SINGLE,
+      filter: ['has', 'glyph'],
       paint: {
         'circle-radius': scaleByZoom(radius),
         'circle-color': colors.sheet,
@@ -31,7 +30,7 @@ export function buildRingLayers(id: string, colors: Palette, radius: number): St
     {
       id: `${id}-glyph`,
       type: 'symbol',
-      filter: IS_SINGLE,
+      filter: ['has', 'glyph'],
       layout: {
         'icon-image': ['get', 'glyph'],
         'icon-size': scaleByZoom(radius / 19),
@@ -47,7 +46,7 @@ export function buildHaloLayers(id: string): StyleLayer[] {
   return [38, 27].map((radius) => ({
     id: `${id}-halo-${radius}`,
     type: 'circle',
-    filter: ['==', ['geometry-type'], 'Point'],
+    filter: IS_POINT,
     paint: { 'circle-radius': radius, 'circle-color': FEATURE_COLOR, 'circle-opacity': 0.17 },
   }));
 }

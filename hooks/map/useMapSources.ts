@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+
+import type { Aircraft, MapFeature } from '@/adapters/api/generated';
+import type { MapItem } from '@/domain/map/items';
+import type { Coordinate, MapSource } from '@/domain/map/mapView';
+import { useColors } from '@/hooks/useColors';
+import {
+  AIRCRAFT_SOURCE,
+  buildSource,
+  DEVICE_SOURCE,
+  FEATURE_SOURCES,
+  type FeatureSourceName,
+  listSourceNames,
+  SELECTION_SOURCE,
+  SITE_MARKER_MIN_ZOOM,
+  type SourceDefinition,
+  TRACK_SOURCE,
+} from '@/lib/map/sources';
+
+import { useAltitudeFormatter } from './useAltitudeFormatter';
+import { useStableArray } from './useStableArray';
+
+interface MapContent {
+  features: MapFeature[];
+  aircraft: Aircraft[];
+  selectedItem: MapItem | undefined;
+  deviceCoordinate: Coordinate | undefined;
+  zoom: number;
+}
+
+/** Returns the sources in draw order. A source is rebuilt only when its own items change. */
+export function useMapSources(content: MapContent): MapSource[] {
+  const { features, aircraft, selectedItem, deviceCoordinate, zoom } = content;
+  const hasSiteMarkers = zoom >= SITE_MARKER_MIN_ZOOM;
+  const formatAltitude = useAltitudeFormatter();
+  const labeledAircraft = useMemo(
+    () => aircraft.map((item) => ({ ...item, altitudeLabel: formatAltitude(item) })),
+    [aircraft, formatAltitude],
+  );
+  return [
+    useFeatureSource('zones', features, hasSiteMarkers),
+    useFeatureSource('lines', features, hasSiteMarkers),
+    useSource(TRACK_SOURCE, aircraft),
+    useFeatureSource('siteDots', features, hasSiteMarkers),
+    useSource(DEVICE_SOURCE, deviceCoordinate ? [deviceCoordinate] : []),
+    useFeatureSource('markers', features, hasSiteMarkers),
+    useSource(AIRCRAFT_SOURCE, labeledAircraft),
+    useFeatureSource('news', features, hasSiteMarkers),
+    useSource(SELECTION_SOURCE, selectedItem ? [selectedItem] : []),
+  ];
+}
+
+function useFeatureSource(
+  name: FeatureSourceName,
+  features: MapFeature[],
+  hasSiteMarkers: boolean,
+): MapSource {
+  const ownFeatures = useMemo(
+    () => features.filter((feature) => listSourceNames(feature, hasSiteMarkers).includes(name)),
+    [name, features, hasSiteMarkers],
+  );
+  return useSource<MapFeature>(FEATURE_SOURCES[name], ownFeatures);
+}
+
+function useSource<Item>(definition: SourceDefinition<Item>, items: Item[]): MapSource {
+  const colors = useColors();
+  const stableItems = useStableArray(items);
+  return useMemo(
+    () => buildSource(definition, stableItems, colors),
+    [definition, stableItems, colors],
+  );
+}

@@ -1,0 +1,155 @@
+import type { Feature } from 'geojson';
+
+import type { Aircraft, LayerId, MapFeature } from '@/adapters/api/generated/types.gen';
+import { buildCollection, buildPoint } from '@/domain/map/geometry';
+import { isFeature, type MapItem } from '@/domain/map/items';
+import type { Coordinate, MapSource, StyleLayer } from '@/domain/map/mapView';
+import type { Palette } from '@/lib/theme';
+
+import { buildAircraftLayers, buildTrackLayers } from './aircraftLayers';
+import {
+  buildClusterLayers,
+  buildSeverityEdgeColor,
+  MARKER_CLUSTERING,
+  NEWS_CLUSTERING,
+} from './clusterLayers';
+import { buildHaloLayers, buildRingLayers } from './markerLayers';
+import { buildNewsPinLayers } from './newsLayers';
+import {
+  buildDeviceLayers,
+  buildLineLayers,
+  buildSelectedShapeLayer,
+  buildSiteDotLayers,
+  buildZoneLayers,
+} from './shapeLayers';
+import {
+  toAircraftPoint,
+  toAircraftTrack,
+  toAnchoredShape,
+  toMarker,
+  toNewsPin,
+  toShape,
+} from './sourceFeatures';
+
+export interface SourceDefinition<Item> extends Omit<MapSource, 'data' | 'layers'> {
+  convertItem: (item: Item, colors: Palette) => Feature | Feature[];
+  buildLayers: (colors: Palette) => StyleLayer[];
+}
+
+export type LabeledAircraft = Aircraft & { altitudeLabel: string };
+
+/** Below this zoom, bases and nuclear sites are dots instead of markers. */
+export const SITE_MARKER_MIN_ZOOM = 4.5;
+
+const SITE_LAYER_IDS: LayerId[] = ['military_bases', 'nuclear_sites'];
+const MARKER_RADIUS = 11.5;
+const SELECTED_MARKER_RADIUS = 16;
+
+/** Added to the width of a marker, this gives a 44-point target. */
+const MARKER_HITBOX_SIZE = 20;
+const LINE_HITBOX_SIZE = 40;
+
+export const FEATURE_SOURCES = {
+  zones: {
+    id: 'zones',
+    hitboxSize: LINE_HITBOX_SIZE,
+    convertItem: toAnchoredShape,
+    buildLayers: buildZoneLayers,
+  },
+  lines: {
+    id: 'lines',
+    hitboxSize: LINE_HITBOX_SIZE,
+    convertItem: toShape,
+    buildLayers: buildLineLayers,
+  },
+  siteDots: {
+    id: 'site-dots',
+    hitboxSize: MARKER_HITBOX_SIZE,
+    convertItem: toShape,
+    buildLayers: buildSiteDotLayers,
+  },
+  markers: {
+    id: 'markers',
+    hitboxSize: MARKER_HITBOX_SIZE,
+    cluster: MARKER_CLUSTERING,
+    convertItem: toMarker,
+    buildLayers: (colors) => [
+      ...buildClusterLayers('marker', colors, buildSeverityEdgeColor(colors)),
+      ...buildRingLayers('marker', colors, MARKER_RADIUS),
+    ],
+  },
+  news: {
+    id: 'news',
+    // The halo already makes a pin nearly 44 points wide.
+    hitboxSize: 6,
+    cluster: NEWS_CLUSTERING,
+    convertItem: toNewsPin,
+    buildLayers: (colors) => [
+      ...buildClusterLayers('news', colors, colors.accentText),
+      ...buildNewsPinLayers('news', colors),
+    ],
+  },
+} satisfies Record<string, SourceDefinition<MapFeature>>;
+
+export type FeatureSourceName = keyof typeof FEATURE_SOURCES;
+
+export const TRACK_SOURCE: SourceDefinition<Aircraft> = {
+  id: 'tracks',
+  convertItem: toAircraftTrack,
+  buildLayers: buildTrackLayers,
+};
+
+export const AIRCRAFT_SOURCE: SourceDefinition<LabeledAircraft> = {
+  id: 'aircraft',
+  hitboxSize: 12,
+  convertItem: (aircraft, colors) => toAircraftPoint(aircraft, colors, aircraft.altitudeLabel),
+  buildLayers: buildAircraftLayers,
+};
+
+/** Draws the selected item again on top, so that it shows even while it is inside a cluster. */
+export const SELECTION_SOURCE: SourceDefinition<MapItem> = {
+  id: 'selection',
+  convertItem: (item, colors) =>
+    isFeature(item)
+      ? listSourceNames(item, true).flatMap((name) =>
+          FEATURE_SOURCES[name].convertItem(item, colors),
+        )
+      : toAircraftPoint(item, colors),
+  buildLayers: (colors) => [
+    buildSelectedShapeLayer(),
+    ...buildHaloLayers('selection'),
+    ...buildRingLayers('selection', colors, SELECTED_MARKER_RADIUS),
+    ...buildNewsPinLayers('selection', colors),
+  ],
+};
+
+export const DEVICE_SOURCE: SourceDefinition<Coordinate> = {
+  id: 'device',
+  convertItem: (coordinate) => buildPoint(coordinate, {}),
+  buildLayers: buildDeviceLayers,
+};
+
+/** Returns the sources that draw `feature`. A storm has both a track and a marker. */
+export function listSourceNames(
+  { geometry, properties: { layerId } }: MapFeature,
+  hasSiteMarkers: boolean,
+): FeatureSourceName[] {
+  if (layerId === 'verified_news') return ['news'];
+  if (geometry.type === 'Point') {
+    return SITE_LAYER_IDS.includes(layerId) && !hasSiteMarkers ? ['siteDots'] : ['markers'];
+  }
+  if (geometry.type === 'Polygon' || geometry.type === 'MultiPolygon') return ['zones'];
+  return layerId === 'storms' ? ['lines', 'markers'] : ['lines'];
+}
+
+export function buildSource<Item>(
+  { convertItem, buildLayers, ...options }: SourceDefinition<Item>,
+  items: Item[],
+  colors: Palette,
+): MapSource {
+  return {
+    ...options,
+    data: buildCollection(items.flatMap((item) => convertItem(item, colors))),
+    layers: buildLayers(colors),
+  };
+}

@@ -1,0 +1,36 @@
+import type { MapFeature } from '@/adapters/api/generated';
+import { LAYER_IDS } from '@/domain/map/layers';
+import { LAYER_APPEARANCE } from '@/lib/map/appearance';
+import { GLYPHS } from '@/lib/map/glyphs';
+import { listSourceNames } from '@/lib/map/sources';
+import { buildFeature } from '@/test/builders/map';
+
+test('only layers that are never drawn as rings lack a glyph', () => {
+  const layerIds = LAYER_IDS.filter((id) => !(LAYER_APPEARANCE[id].icon in GLYPHS));
+
+  expect(layerIds).toEqual(['verified_news', 'undersea_cables', 'pipelines']);
+});
+
+test('a storm with a track is drawn as a line and a marker', () => {
+  const storm: MapFeature = {
+    ...buildFeature({ layerId: 'storms', anchor: [130, 20] }),
+    geometry: {
+      type: 'LineString',
+      coordinates: [
+        [135, 15],
+        [130, 20],
+      ],
+    },
+  };
+
+  expect(listSourceNames(storm, false)).toEqual(['lines', 'markers']);
+});
+
+test('a base is a dot until the zoom has room for site markers', () => {
+  const base = buildFeature({ layerId: 'military_bases' });
+
+  expect([listSourceNames(base, false), listSourceNames(base, true)]).toEqual([
+    ['siteDots'],
+    ['markers'],
+  ]);
+});

@@ -120,6 +120,8 @@ def run_with_context(action: Callable[[Context], Awaitable[ResultT]]) -> ResultT
 
     try:
         return asyncio.run(run_action())
+    except ParseError as error:
+        exit_with_error(str(error))
     except OperationalError:
         exit_with_error("cannot reach PostgreSQL at DATABASE_URL")
 

@@ -4,6 +4,7 @@ from collections.abc import Callable
 from dataclasses import replace
 from typing import Any
 
+from tripoint.channels import catalogue as channel_catalogue
 from tripoint.context import Context
 from tripoint.incidents import sources as incident_sources
 from tripoint.ingestion.parsing import ParseResult
@@ -21,6 +22,7 @@ IMPORTABLE_SOURCES: dict[str, Source[Any]] = {
 FILE_PARSERS: dict[str, Callable[[bytes], ParseResult[Any]]] = {
     **{source.id: source.parse_body for source in IMPORTABLE_SOURCES.values()},
     **news_sources.FILE_PARSERS,
+    **channel_catalogue.FILE_PARSERS,
 }
 
 

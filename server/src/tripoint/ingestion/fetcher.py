@@ -22,6 +22,10 @@ class FetchError(Exception):
         self.retry_after = retry_after
 
 
+class ForbiddenHostError(FetchError):
+    """The URL, or one of its redirects, is outside `allowed_hosts`."""
+
+
 class NotModifiedError(Exception):
     """The upstream answered a conditional request with 304."""
 
@@ -103,7 +107,9 @@ def create_host_guard(allowed_hosts: Collection[str] | None) -> aiohttp.ClientMi
         request: aiohttp.ClientRequest, handler: aiohttp.ClientHandlerType
     ) -> aiohttp.ClientResponse:
         if allowed_hosts is not None and request.url.host not in allowed_hosts:
-            raise FetchError(f"host {request.url.host!r} is not one of {sorted(allowed_hosts)}")
+            raise ForbiddenHostError(
+                f"host {request.url.host!r} is not one of {sorted(allowed_hosts)}"
+            )
         return await handler(request)
 
     return check_host

@@ -31,6 +31,10 @@ class Feed(BaseModel, frozen=True, str_strip_whitespace=True, str_min_length=1):
     kind: OutletKind
 
     @property
+    def is_wire(self) -> bool:
+        return self.kind is OutletKind.WIRE
+
+    @property
     def source_id(self) -> str:
         """The digest separates the feeds of one outlet, whatever their order in the file."""
         digest = hashlib.blake2b(self.feed_url.encode(), digest_size=3).hexdigest()

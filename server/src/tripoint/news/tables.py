@@ -44,7 +44,7 @@ class Story(SQLModel, table=True):
         Index("ix_story_merged_ids", "merged_ids", postgresql_using="gin"),
         Index("ix_story_expiry", "status", "last_seen"),
     )
-    __mapper_args__ = {"exclude_properties": ["search_vector"]}  # noqa: RUF012
+    __mapper_args__ = {"exclude_properties": ["search_vector"]}
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     status: StoryStatus = Field(sa_column=create_enum_column(StoryStatus))
@@ -54,7 +54,7 @@ class Story(SQLModel, table=True):
     first_seen: datetime
     last_seen: datetime
     merged_ids: list[UUID] = Field(
-        default_factory=list, sa_column=Column(ARRAY(Uuid), nullable=False)
+        default_factory=list, sa_column=Column(ARRAY(Uuid), nullable=False, server_default="{}")
     )
     """The ids of verified stories that were merged into this one."""
     revision: int = Field(default=0, sa_type=BigInteger, index=True)
@@ -86,7 +86,7 @@ class Story(SQLModel, table=True):
         default=None, sa_column=create_enum_column(TextOrigin, nullable=True)
     )
     analysis_source_ids: list[UUID] = Field(
-        default_factory=list, sa_column=Column(ARRAY(Uuid), nullable=False)
+        default_factory=list, sa_column=Column(ARRAY(Uuid), nullable=False, server_default="{}")
     )
     analysis_source_count: int | None = None
     """`source_count` when the analysis was written."""
@@ -113,6 +113,7 @@ class StorySource(SQLModel, table=True):
     """Input to reprint detection and generated text. It is never served."""
     wire_agency: str | None = None
     published_at: datetime
+    retitled_at: datetime | None = None
     duplicate_of_id: UUID | None = None
     """The article that is counted in place of this one. None for an independent source."""
     duplicate_reason: DuplicateReason | None = Field(
@@ -121,7 +122,7 @@ class StorySource(SQLModel, table=True):
 
 
 class ClusteringState(SQLModel, table=True):
-    """Counts the clustering transactions of a language. Its row lock serialises them."""
+    """Counts the transactions that have changed the stories of a language."""
 
     __tablename__ = "clustering_state"
 

@@ -1,6 +1,10 @@
 """Finds the news agency that an article credits."""
 
 import re
+from collections.abc import Iterable
+
+from tripoint.news.feeds import FeedItem
+from tripoint.news.outlets import Feed
 
 AGENCY_ALIASES = {
     "Reuters": ["REUTERS"],
@@ -29,27 +33,34 @@ AGENCY_ALIASES = {
     "Anadolu": [],
     "IRNA": [],
 }
-AGENCY_BY_NAME = {
-    name: agency for agency, aliases in AGENCY_ALIASES.items() for name in (agency, *aliases)
-}
 
-NAME = rf"\b({'|'.join(AGENCY_BY_NAME)})\b"
-BYLINE_PATTERN = re.compile(NAME)
-CREDIT_PATTERNS = [
-    re.compile(rf"\({NAME}\)"),
-    re.compile(rf"^{NAME}\s*[-–—:]\s"),
-    re.compile(rf"[-–—:|]\s{NAME}(?: News)?$"),
-    re.compile(rf"{NAME}(?: News| news agency)? (?:reports?|reported|says|said)\b"),
-    re.compile(rf"\b(?i:by|via|told|tells?|citing|according to|source:) (?i:the )?{NAME}"),
+CREDIT_TEMPLATES = [
+    r"\(NAME\)",
+    r"^NAME\s*[-–—:]\s",
+    r"[-–—:|]\s?NAME(?: News)?$",
+    r"NAME(?: News| news agency)? (?:reports?|reported|says|said)\b",
+    r"\b(?i:by|via|told|tells?|citing|according to|source:) (?i:the )?NAME",
 ]
 
 
-def find_wire_agency(byline: str, title: str, summary: str) -> str | None:
-    """Return the agency in the byline, or the one credited in the title or summary."""
-    if match := BYLINE_PATTERN.search(byline):
-        return AGENCY_BY_NAME[match[1]]
-    for text in filter(BYLINE_PATTERN.search, (title, summary)):
-        for pattern in CREDIT_PATTERNS:
-            if match := pattern.search(text):
-                return AGENCY_BY_NAME[match[1]]
-    return None
+class WireDetector:
+    def __init__(self, feeds: Iterable[Feed]) -> None:
+        """Recognise the agencies of AGENCY_ALIASES and the wire outlets among `feeds`."""
+        self._agencies = {feed.outlet: feed.outlet for feed in feeds if feed.is_wire}
+        for agency, aliases in AGENCY_ALIASES.items():
+            self._agencies |= dict.fromkeys([agency, *aliases], agency)
+        name_pattern = rf"\b({'|'.join(map(re.escape, self._agencies))})\b"
+        self._name_pattern = re.compile(name_pattern)
+        self._credit_patterns = [
+            re.compile(template.replace("NAME", name_pattern)) for template in CREDIT_TEMPLATES
+        ]
+
+    def find_agency(self, feed: Feed, item: FeedItem) -> str | None:
+        """Return the agency that the byline, title or summary credits, or that owns `feed`."""
+        if match := self._name_pattern.search(item.byline):
+            return self._agencies[match[1]]
+        for text in filter(self._name_pattern.search, (item.title, item.summary)):
+            for pattern in self._credit_patterns:
+                if match := pattern.search(text):
+                    return self._agencies[match[1]]
+        return self._agencies[feed.outlet] if feed.is_wire else None

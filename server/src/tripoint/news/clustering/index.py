@@ -1,0 +1,70 @@
+"""The inverted index of one language's recent stories."""
+
+import math
+from collections import Counter
+from collections.abc import Iterable
+from datetime import datetime
+from itertools import chain
+from uuid import UUID
+
+from tripoint.news.articles import Article
+from tripoint.news.clustering.cluster import Cluster
+
+MIN_CORPUS_SIZE = 1000
+"""Keeps the weights of a nearly empty index in the range that the thresholds assume."""
+
+
+class StoryIndex:
+    def __init__(self, language: str) -> None:
+        self.language = language
+        self.clusters: dict[UUID, Cluster] = {}
+        self._clusters_by_article_id: dict[UUID, Cluster] = {}
+        self._clusters_by_url: dict[str, Cluster] = {}
+        self._clusters_by_token: dict[str, set[Cluster]] = {}
+        self._document_frequencies: dict[str, int] = {}
+
+    def add_cluster(self, cluster: Cluster) -> None:
+        self.clusters[cluster.id] = cluster
+        for article in cluster.articles:
+            self._clusters_by_article_id[article.id] = self._clusters_by_url[article.url] = cluster
+        for token, count in cluster.token_counts.items():
+            self._clusters_by_token.setdefault(token, set()).add(cluster)
+            self._document_frequencies[token] = self._document_frequencies.get(token, 0) + count
+
+    def remove_cluster(self, cluster: Cluster) -> None:
+        del self.clusters[cluster.id]
+        for article in cluster.articles:
+            del self._clusters_by_article_id[article.id], self._clusters_by_url[article.url]
+        for token, count in cluster.token_counts.items():
+            self._clusters_by_token[token].remove(cluster)
+            self._document_frequencies[token] -= count
+            if not self._document_frequencies[token]:
+                del self._clusters_by_token[token], self._document_frequencies[token]
+
+    def evict_clusters(self, cutoff: datetime) -> list[Cluster]:
+        """Remove and return the clusters that have no article after `cutoff`."""
+        evicted = [cluster for cluster in self.clusters.values() if cluster.last_seen <= cutoff]
+        for cluster in evicted:
+            self.remove_cluster(cluster)
+        return evicted
+
+    def find_cluster(self, article: Article) -> Cluster | None:
+        """Return the cluster that has an article with the id or the URL of `article`."""
+        cluster = self._clusters_by_article_id.get(article.id)
+        return cluster or self._clusters_by_url.get(article.url)
+
+    def find_candidates(self, tokens: Iterable[str], min_shared_count: int) -> list[Cluster]:
+        postings = filter(None, map(self._clusters_by_token.get, tokens))
+        shared_counts = Counter(chain.from_iterable(postings))
+        return [cluster for cluster, count in shared_counts.items() if count >= min_shared_count]
+
+    def compute_centroid(self, cluster: Cluster) -> dict[str, float]:
+        """Return the unit vector of the cluster's token counts, weighted by the root of IDF."""
+        corpus_size = max(len(self._clusters_by_article_id), MIN_CORPUS_SIZE)
+        frequencies = self._document_frequencies
+        weights = {
+            token: count * math.sqrt(math.log1p(corpus_size / (frequencies.get(token, 0) + 1)))
+            for token, count in cluster.token_counts.items()
+        }
+        norm = math.hypot(*weights.values())
+        return {token: weight / norm for token, weight in weights.items()}

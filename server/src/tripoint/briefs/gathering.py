@@ -82,7 +82,7 @@ async def load_baseline(
         )
         .group_by(Story.category)
     )
-    return dict(rows.all())
+    return {Category(category): story_count for category, story_count in rows}
 
 
 async def has_stories_before(session: AsyncSession, time: datetime) -> bool:

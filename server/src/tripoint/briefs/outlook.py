@@ -18,7 +18,8 @@ MIN_RECENT_SOURCE_COUNT = 2
 RECENT_HOUR_COUNTS = {BriefKind.DAILY: 6, BriefKind.WEEKLY: 24}
 
 UPCOMING_EVENT = re.compile(
-    r"\b(?:ahead of|deadline|next (?:week|month)|tomorrow|sets? date|braces? for|prepares? (?:for|to)"
+    r"\b(?:ahead of|deadline|next (?:week|month)|tomorrow|sets? date"
+    r"|braces? for|prepares? (?:for|to)"
     r"|(?:set|due|expected|poised|scheduled|plans?|threatens?|vows?) to"
     r"|(?:to|will) (?:vote|meet|visit|resume|decide|rule))\b",
     re.IGNORECASE,

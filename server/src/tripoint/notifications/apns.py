@@ -26,7 +26,7 @@ class ApnsSender:
         self, settings: NotificationSettings, key: str, client: httpx.AsyncClient, clock: Clock
     ) -> None:
         self._settings = settings
-        self._key = key
+        self._key = jwt.Key.load(key, "ES256")
         self._client = client
         self._clock = clock
         # Signing now makes a malformed key fail at start.

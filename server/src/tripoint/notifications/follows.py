@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.accounts.tables import User
@@ -34,24 +34,28 @@ async def replace_user_follows(
     session: AsyncSession, user_id: UUID, follows: Sequence[Follow], now: datetime
 ) -> None:
     await lock_user(session, user_id)
-    rows_by_region = {row.region_id: row for row in await list_user_follows(session, user_id)}
-    for sort_index, follow in enumerate(follows):
-        row = rows_by_region.pop(follow.region_id, None)
-        # An unchanged follow keeps `next_notify_at`, so a notification that is due is not lost.
-        if row is None or Follow.model_validate(row) != follow:
-            row = row or RegionFollow(user_id=user_id, region_id=follow.region_id)
-            apply_schedule(row, follow, now)
-        row.sort_index = sort_index
-        session.add(row)
-    for unfollowed_row in rows_by_region.values():
-        await session.delete(unfollowed_row)
+    previous_rows = {row.region_id: row for row in await list_user_follows(session, user_id)}
+    rows = [
+        RegionFollow(
+            user_id=user_id,
+            region_id=follow.region_id,
+            sort_index=sort_index,
+            notify_local_time=follow.notify_local_time,
+            timezone=follow.timezone,
+            next_notify_at=schedule_follow(follow, previous_rows.get(follow.region_id), now),
+        )
+        for sort_index, follow in enumerate(follows)
+    ]
+    await session.exec(delete(RegionFollow).where(col(RegionFollow.user_id) == user_id))
+    session.add_all(rows)
 
 
-def apply_schedule(row: RegionFollow, follow: Follow, now: datetime) -> None:
-    row.notify_local_time = follow.notify_local_time
-    row.timezone = follow.timezone
-    row.next_notify_at = (
-        compute_next_notification(follow.notify_local_time, follow.timezone, now)
-        if follow.notifications_enabled
-        else None
-    )
+def schedule_follow(
+    follow: Follow, previous_row: RegionFollow | None, now: datetime
+) -> datetime | None:
+    if not follow.notifications_enabled:
+        return None
+    # An unchanged follow keeps its time, so that a notification that is already due is not lost.
+    if previous_row and Follow.model_validate(previous_row) == follow:
+        return previous_row.next_notify_at
+    return compute_next_notification(follow.notify_local_time, follow.timezone, now)

@@ -14,9 +14,9 @@ from tripoint.briefs.markdown import (
     join_phrases,
     quote_text,
 )
+from tripoint.geography.words import split_words
 from tripoint.layers.records import group_items
 from tripoint.news.tables import StorySource
-from tripoint.news.text import split_words
 
 ATTRIBUTION_WORDS = frozenset(
     {"say", "says", "said", "claims", "reportedly", "alleged", "allegedly", "according"}
@@ -106,8 +106,8 @@ def describe_unique_angles(sources: Sequence[StorySource]) -> Iterator[str]:
     )
     for index, unique_count in unique_counts.most_common():
         if unique_count >= MIN_UNIQUE_WORD_COUNT:
-            source = sources[index]
-            yield f"In the words of {escape_text(source.outlet)}: {quote_text(source.title)} [{index + 1}]."
+            outlet = escape_text(sources[index].outlet)
+            yield f"{outlet} leads with {quote_text(sources[index].title)} [{index + 1}]."
 
 
 def describe_state_ownership(sources: Sequence[StorySource]) -> Iterator[str]:

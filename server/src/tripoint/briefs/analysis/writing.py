@@ -91,7 +91,7 @@ def build_analysis_request(sources: Sequence[StorySource]) -> GenerationRequest:
         ),
         field_descriptions={
             "agreement": 'One or two sentences that start with "Sources agree".',
-            "differences": "One to three sentences on where figures, attribution or emphasis differ.",
+            "differences": "Up to three sentences on how figures, attribution or focus differ.",
         },
         facts=[
             format_fact({"Outlet": item.outlet, "Headline": item.title, "Summary": item.summary})

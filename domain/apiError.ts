@@ -32,3 +32,9 @@ export class ApiError extends Error {
 export function getErrorKind(error: unknown): ApiErrorKind {
   return error instanceof ApiError ? error.kind : 'invalidResponse';
 }
+
+/** True if a request by id found nothing. A truncated link has a malformed id, which is rejected. */
+export function isMissingResource(error: unknown): boolean {
+  const kind = getErrorKind(error);
+  return kind === 'notFound' || kind === 'rejected';
+}

@@ -83,6 +83,51 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_brief_cutoff_at"), "brief", ["cutoff_at"], unique=False)
     op.create_table(
+        "channel",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "region_id",
+            sa.Enum(
+                "north_america",
+                "central_america_caribbean",
+                "south_america",
+                "europe",
+                "russia_caucasus",
+                "middle_east",
+                "north_africa",
+                "west_central_africa",
+                "east_africa",
+                "southern_africa",
+                "central_asia",
+                "south_asia",
+                "east_asia",
+                "southeast_asia",
+                "oceania",
+                name="regionid",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("news", "cam", name="channelkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("stream_url", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("country_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("language", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("timezone", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("catalogue_index", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("is_live", sa.Boolean(), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("playlist_digest", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("playlist_changed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "clustering_state",
         sa.Column("language", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -253,6 +298,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email"),
     )
     op.create_table(
+        "signal_reading",
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("hour_utc", sa.Integer(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.CheckConstraint("level BETWEEN 0 AND 100", name="level_range"),
+        sa.PrimaryKeyConstraint("date", "hour_utc"),
+    )
+    op.create_table(
         "source_state",
         sa.Column("source_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("next_poll_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -296,7 +349,7 @@ def upgrade() -> None:
         sa.Column("language", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("first_seen", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("last_seen", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("merged_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("merged_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("source_count", sa.Integer(), nullable=False),
         sa.Column("source_times", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
@@ -316,7 +369,9 @@ def upgrade() -> None:
             sa.Enum("model", "compiled", name="textorigin", native_enum=False, length=32),
             nullable=True,
         ),
-        sa.Column("analysis_source_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "analysis_source_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
         sa.Column("analysis_source_count", sa.Integer(), nullable=True),
         sa.Column("analysis_generated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column(
@@ -682,6 +737,7 @@ def downgrade() -> None:
     )
     op.drop_table("story")
     op.drop_table("source_state")
+    op.drop_table("signal_reading")
     op.drop_table("sign_in_code")
     op.drop_index(op.f("ix_rate_limit_entry_key_digest"), table_name="rate_limit_entry")
     op.drop_table("rate_limit_entry")
@@ -696,6 +752,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_incident_confirmed_at"), table_name="incident")
     op.drop_table("incident")
     op.drop_table("clustering_state")
+    op.drop_table("channel")
     op.drop_index(op.f("ix_brief_cutoff_at"), table_name="brief")
     op.drop_table("brief")
     op.drop_table("aircraft")

@@ -20,20 +20,23 @@ const SOURCE_IDS = [
 ] as const;
 
 /** Fills every layer that has its own sources: all but incidents and those made from stories. */
-export async function pollLayers(backend: Backend) {
+export async function pollLayers(backend: Backend): Promise<void> {
   await Promise.all(SOURCE_IDS.map((sourceId) => backend.pollSources(sourceId)));
 }
 
-export async function pollAircraft(backend: Backend) {
+export async function pollAircraft(backend: Backend): Promise<void> {
   await backend.pollSources(AIRCRAFT_SOURCE_ID);
 }
 
 /** Makes the upstream repeat its current response, so that no position is updated again. */
-export async function freezeAircraft(backend: Backend) {
+export async function freezeAircraft(backend: Backend): Promise<void> {
   await backend.callFixtures('POST', '/layers/control/aircraft/freeze');
 }
 
 /** Makes the upstream answer 503 for the rest of the test. */
-export async function failLayerSource(backend: Backend, sourceId: (typeof SOURCE_IDS)[number]) {
+export async function failLayerSource(
+  backend: Backend,
+  sourceId: (typeof SOURCE_IDS)[number],
+): Promise<void> {
   await backend.callFixtures('PUT', `/layers/control/outages/${sourceId}`);
 }

@@ -51,12 +51,12 @@ const TURN_RADIUS_DEGREES = 1.2;
 const NAUTICAL_MILES_PER_DEGREE = 60;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export function buildAircraftResponse(now: number, flightHours: number) {
+export function buildAircraftResponse(now: number, flightHours: number): object {
   const ac = FLIGHTS.map((flight, index) => buildAircraft(flight, index, flightHours));
   return { ac, msg: 'No error', now, total: ac.length };
 }
 
-function buildAircraft(flight: Flight, index: number, flightHours: number) {
+function buildAircraft(flight: Flight, index: number, flightHours: number): object {
   const [flightCallsign, type, start, altitude, headingDeg, speedKt] = flight;
   const startHeading = headingDeg * RADIANS_PER_DEGREE;
   const distanceDegrees = (speedKt * flightHours) / NAUTICAL_MILES_PER_DEGREE;

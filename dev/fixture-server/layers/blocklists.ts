@@ -30,7 +30,7 @@ export function buildNetworkList(now: number): string {
   return [...networks, metadata].map((line) => JSON.stringify(line)).join('\n');
 }
 
-export function buildBotnetServers(now: number) {
+export function buildBotnetServers(now: number): object[] {
   return BOTNET_SERVERS.map(([country, malware], index) => ({
     ip_address: `192.0.2.${index + 1}`,
     port: 443,

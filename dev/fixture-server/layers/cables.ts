@@ -66,7 +66,7 @@ const CABLES: [name: string, operator: string, route: string][] = [
   ],
 ];
 
-export function buildCableResponse(now: number) {
+export function buildCableResponse(now: number): object {
   return {
     osm3s: { timestamp_osm_base: new Date(now) },
     elements: CABLES.map(([name, operator, route], index) => ({

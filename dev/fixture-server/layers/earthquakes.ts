@@ -34,7 +34,7 @@ const EARTHQUAKES: Earthquake[] = [
   [5.0, 'South Sandwich Islands region', [-26.3, -57.9], 62, 7400],
 ];
 
-export function buildEarthquakeFeed(now: number) {
+export function buildEarthquakeFeed(now: number): object {
   return buildFeatureCollection(
     EARTHQUAKES.map(([mag, place, position, depthKm, ageMinutes, felt = null], index) => {
       const id = `fx${1000 + index}`;

@@ -5,10 +5,10 @@ export function parsePositions(text: string): Position[] {
   return text.split(',').map((pair) => pair.trim().split(/\s+/).map(Number) as Position);
 }
 
-export function buildFeature(type: string, coordinates: unknown[], properties: object) {
+export function buildFeature(type: string, coordinates: unknown[], properties: object): object {
   return { type: 'Feature', geometry: { type, coordinates }, properties };
 }
 
-export function buildFeatureCollection(features: object[]) {
+export function buildFeatureCollection(features: object[]): object {
   return { type: 'FeatureCollection', features };
 }

@@ -28,6 +28,7 @@ const HAZARDS: Hazard[] = [
   ['VO', 'Orange', 'Semeru', 'Indonesia', [112.92, -8.11]],
   ['VO', 'Green', 'Fuego', 'Guatemala', [-90.88, 14.47]],
   ['FL', 'Orange', '', 'Bosnia and Herzegovina', [17.9, 44.4]],
+  ['FL', 'Orange', '', 'Algeria', [3.9, 36.4]],
   ['FL', 'Green', '', 'Georgia', [42.2, 42.2]],
   ['FL', 'Red', '', 'Bangladesh', [91.4, 24.7]],
   ['FL', 'Orange', '', 'Mozambique', [34.5, -19.6]],
@@ -35,7 +36,6 @@ const HAZARDS: Hazard[] = [
   ['WF', 'Orange', '', 'Türkiye', [31.5, 37], 11_400, 8_200],
   ['WF', 'Green', '', 'Italy', [15.9, 41.2], 1_900, 640],
   ['WF', 'Green', '', 'Portugal', [-7.9, 40.2], 5_300, 1_150],
-  ['WF', 'Green', '', 'Algeria', [4.6, 36.5], 5_100, 2_300],
   ['WF', 'Red', '', 'Australia', [147.4, -37.2], 96_000, 12_500],
   ['WF', 'Orange', '', 'Chile', [-72.4, -37.3], 21_000, 19_000],
 ];
@@ -78,7 +78,7 @@ function buildGdacsItem(hazard: Hazard, index: number, now: number): string {
 </item>`;
 }
 
-export function buildEonetEvents(category: string, now: number) {
+export function buildEonetEvents(category: string, now: number): object {
   const events = category === 'volcanoes' ? buildEruptions(now) : buildStormTracks(now);
   return {
     events: events.map((event, index) => ({
@@ -90,7 +90,7 @@ export function buildEonetEvents(category: string, now: number) {
   };
 }
 
-function buildStormTracks(now: number) {
+function buildStormTracks(now: number): object[] {
   return STORM_TRACKS.map(([title, latestKnots, positions]) => ({
     title,
     geometry: parsePositions(positions).map((coordinates, index, track) => {
@@ -106,7 +106,7 @@ function buildStormTracks(now: number) {
   }));
 }
 
-function buildEruptions(now: number) {
+function buildEruptions(now: number): object[] {
   return ERUPTIONS.map(([title, coordinates], index) => ({
     title,
     geometry: [{ type: 'Point', coordinates, date: subHours(now, 60 + index * 200) }],

@@ -43,7 +43,7 @@ const PIPELINES: Pipeline[] = [
   ['Andes–Atlantic Gas Pipeline', 'Gas', 190_000, '-63.2 -17.8, -57.7 -19, -51 -21, -47.1 -22.8'],
 ];
 
-export function buildGemPipelines() {
+export function buildGemPipelines(): object {
   return buildFeatureCollection(
     PIPELINES.map(([name, fuel, barrelsPerDay, route, status = 'operating'], index) =>
       buildFeature('LineString', parsePositions(route), {
@@ -58,7 +58,7 @@ export function buildGemPipelines() {
   );
 }
 
-export function buildEiaPipelines(serviceName: string) {
+export function buildEiaPipelines(serviceName: string): object {
   const segment = serviceName.startsWith('Crude')
     ? buildFeature('LineString', parsePositions('-103 48, -97.4 42.8, -96.8 36, -94 29.9'), {
         Opername: 'PRAIRIE MIDSTREAM',

@@ -22,11 +22,11 @@ export function createLayerRouter(environment: FixtureEnvironment): Router {
   const failingSourceIds = new Set<string>();
   let aircraftFrozenAt: number | undefined;
 
-  function getCycleStart() {
+  function getCycleStart(): number {
     return startedAt + Math.trunc((getNow() - startedAt) / EVENT_CYCLE_MS) * EVENT_CYCLE_MS;
   }
 
-  function buildAircraft() {
+  function buildAircraft(): object {
     const time = aircraftFrozenAt ?? getNow();
     return buildAircraftResponse(time, isAutonomous ? (time - startedAt) / millisecondsInHour : 0);
   }

@@ -4,6 +4,7 @@ import type { Position } from './formats';
 const ENTITY_URL = 'http://www.wikidata.org/entity/';
 const BASE_CLASSES = { air: 'Q695850', naval: 'Q1324633', other: 'Q245016' };
 
+type Row = Record<string, string>;
 type Plant = [name: string, country: string, position: Position, mw: number, status?: string];
 type Base = [name: string, country: string, position: Position, type: keyof typeof BASE_CLASSES];
 
@@ -51,7 +52,7 @@ const BASES: Base[] = [
   ['RAAF Base Tindal', 'Australia', [132.378, -14.521], 'air'],
 ];
 
-export function buildSiteResults(query: string) {
+export function buildSiteResults(query: string): object {
   const rows = query.includes('?capacity') ? PLANTS.map(buildPlantRow) : BASES.map(buildBaseRow);
   const bindings = rows.map((row) =>
     Object.fromEntries(Object.entries(row).map(([name, value]) => [name, { value }])),
@@ -59,17 +60,25 @@ export function buildSiteResults(query: string) {
   return { head: { vars: Object.keys(rows[0] ?? {}) }, results: { bindings } };
 }
 
-function buildPlantRow([name, country, position, mw, status = 'in use']: Plant, index: number) {
+function buildPlantRow(
+  [name, country, position, mw, status = 'in use']: Plant,
+  index: number,
+): Row {
   const site = buildSiteRow(1000 + index, `${name} Nuclear Power Plant`, country, position);
   return { ...site, statusLabel: status, capacity: String(mw) };
 }
 
-function buildBaseRow([name, country, position, type]: Base, index: number) {
+function buildBaseRow([name, country, position, type]: Base, index: number): Row {
   const site = buildSiteRow(2000 + index, name, country, position);
   return { ...site, class: ENTITY_URL + BASE_CLASSES[type] };
 }
 
-function buildSiteRow(id: number, itemLabel: string, countryLabel: string, position: Position) {
+function buildSiteRow(
+  id: number,
+  itemLabel: string,
+  countryLabel: string,
+  position: Position,
+): Row {
   const coord = `Point(${position.join(' ')})`;
   return { item: `${ENTITY_URL}Q99999${id}`, itemLabel, countryLabel, coord };
 }

@@ -48,7 +48,7 @@ const ALERTS = [
   },
 ];
 
-export function buildActiveAlerts(zonesUrl: string, now: number) {
+export function buildActiveAlerts(zonesUrl: string, now: number): object {
   return buildFeatureCollection(
     ALERTS.map(({ outline, zoneIds = [], ...alert }, index) => ({
       type: 'Feature',
@@ -66,7 +66,7 @@ export function buildActiveAlerts(zonesUrl: string, now: number) {
   );
 }
 
-export function buildZone(zonesUrl: string, zoneId: string) {
+export function buildZone(zonesUrl: string, zoneId: string): object | undefined {
   const outline = ZONE_OUTLINES[zoneId];
   if (!outline) return undefined;
   return { ...buildFeature('Polygon', [parsePositions(outline)], {}), id: `${zonesUrl}/${zoneId}` };

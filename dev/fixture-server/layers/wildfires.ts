@@ -13,7 +13,7 @@ const WILDFIRES: Wildfire[] = [
   ['Cold Spring', 'ID', [-115.2, 44.9], 850, 90],
 ];
 
-export function buildWildfireLayer(now: number) {
+export function buildWildfireLayer(now: number): object {
   return buildFeatureCollection(
     WILDFIRES.map(([name, state, position, acres, percent], index) =>
       buildFeature('Point', position, {

@@ -13,6 +13,7 @@ from tripoint.layers.details import ConflictZoneDetails
 from tripoint.layers.parsers.ucdp import ConflictEvent
 from tripoint.layers.records import FeatureRecord, group_items
 from tripoint.layers.severity import SeverityScale
+from tripoint.layers.values import build_slug
 
 CELL_SIZE_DEGREES = 0.5
 CELL_RADIUS_DEGREES = 0.36
@@ -29,8 +30,19 @@ Cell = tuple[int, int]
 
 
 def build_conflict_zones(events: Sequence[ConflictEvent]) -> list[FeatureRecord]:
-    """Join a disc for each grid cell into zones. The last revision of an event id wins."""
-    cells = list(group_items({event.id: event for event in events}.values(), get_cell).values())
+    """Cluster each territory alone, so that neighbouring conflicts do not chain into one zone."""
+    latest_revisions = {event.id: event for event in events}.values()
+    territories = group_items(latest_revisions, get_territory).values()
+    return [zone for territory_events in territories for zone in cluster_events(territory_events)]
+
+
+def get_territory(event: ConflictEvent) -> str:
+    return event.province if event.province in STANDALONE_AREAS else event.country
+
+
+def cluster_events(events: Sequence[ConflictEvent]) -> list[FeatureRecord]:
+    """Draw a disc for each grid cell that has events, and join those that overlap."""
+    cells = list(group_items(events, get_cell).values())
     centers = [compute_center(cell_events) for cell_events in cells]
     # Growing and then shrinking the discs fills the slivers between them.
     discs = (center.buffer(CELL_RADIUS_DEGREES + CLOSING_RADIUS_DEGREES) for center in centers)
@@ -65,9 +77,10 @@ def is_sustained_or_deadly(events: Sequence[ConflictEvent]) -> bool:
 
 def build_zone(outline: BaseGeometry, events: Sequence[ConflictEvent]) -> FeatureRecord:
     column, row = Counter(map(get_cell, events)).most_common(1)[0][0]
+    territory_slug = build_slug(get_territory(events[0]))
     parties = Counter(party for event in events for party in event.parties)
     return FeatureRecord(
-        id=build_feature_id(LayerId.CONFLICT_ZONES, f"{column}-{row}"),
+        id=build_feature_id(LayerId.CONFLICT_ZONES, f"{territory_slug}-{column}-{row}"),
         layer_id=LayerId.CONFLICT_ZONES,
         title=build_title(events),
         severity=DEATH_COUNT_SCALE.get_severity(count_deaths(events)),
@@ -85,8 +98,9 @@ def build_zone(outline: BaseGeometry, events: Sequence[ConflictEvent]) -> Featur
 
 def build_title(events: Sequence[ConflictEvent]) -> str:
     """Name the zone after the province with the most events."""
-    locations = Counter((event.province, event.country) for event in events)
-    province, country = locations.most_common(1)[0][0]
-    names = [province] if province in STANDALONE_AREAS else [province, country]
-    title = ", ".join(filter(None, names)) or "Conflict zone"
-    return f"{title} and nearby areas" if len(locations) > 1 else title
+    territory = get_territory(events[0])
+    provinces = Counter(event.province for event in events if event.province not in ("", territory))
+    if not provinces:
+        return territory
+    province = provinces.most_common(1)[0][0]
+    return f"{province}{' and nearby areas' if len(provinces) > 1 else ''}, {territory}"

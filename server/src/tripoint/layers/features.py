@@ -64,11 +64,10 @@ async def find_stored_feature_detail(
     if not rows:
         return None
     feature = build_map_feature(rows)
-    country_codes = [code for row in rows for code in row.country_codes]
     return FeatureDetail(
         **dict(feature),
         credits=[SOURCES_BY_ID[row.source_id].credit for row in rows],
-        stories=await list_related_stories(session, feature, country_codes, now),
+        stories=await list_related_stories(session, feature, rows, now),
         details=merge_details(rows),
     )
 

@@ -22,10 +22,10 @@ async def delete_expired_map_data(context: Context) -> None:
     async with context.begin_transaction() as session:
         await session.exec(delete(TrackedAircraft).where(not_(is_aircraft_current(now))))
         await session.exec(delete(WeatherZone).where(is_zone_expired))
-        layer_ids = await session.scalars(
+        deletion = await session.exec(
             delete(StoredFeature).where(not_(is_retained)).returning(col(StoredFeature.layer_id))
         )
-        await publish_changes(session, set(map(get_layer_topic, layer_ids)))
+        await publish_changes(session, set(map(get_layer_topic, deletion.scalars())))
 
 
 JOBS = [Job("delete-expired-map-data", delete_expired_map_data, timedelta(days=1))]

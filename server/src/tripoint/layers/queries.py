@@ -14,6 +14,8 @@ from tripoint.layers.schemas import FeatureProperties, MapFeature
 from tripoint.layers.severity import get_highest_severity, get_severity_rank
 from tripoint.layers.tables import StoredFeature
 
+GRID_CELL_DEGREES = 5
+
 
 def is_feature_current(now: datetime) -> ColumnElement[bool]:
     return col(StoredFeature.expires_at).is_(None) | (col(StoredFeature.expires_at) > now)
@@ -54,7 +56,13 @@ async def list_region_features(
 
 
 def build_map_features(rows: Iterable[StoredFeature]) -> list[MapFeature]:
-    return [build_map_feature(group) for group in group_items(rows, lambda row: row.id).values()]
+    """Order by grid cell: neighbours share names and digits, so the response compresses better."""
+    groups = group_items(rows, lambda row: row.id).values()
+    return [build_map_feature(group) for group in sorted(groups, key=get_grid_cell)]
+
+
+def get_grid_cell(rows: Sequence[StoredFeature]) -> tuple[float, float]:
+    return rows[0].longitude // GRID_CELL_DEGREES, rows[0].latitude // GRID_CELL_DEGREES
 
 
 def build_map_feature(rows: Sequence[StoredFeature]) -> MapFeature:

@@ -10,7 +10,7 @@ from tripoint.geography.geometry import Geometry, Position
 from tripoint.layers.definitions import LayerId
 from tripoint.layers.details import FeatureDetails
 from tripoint.layers.severity import Severity
-from tripoint.layers.values import Text, Timestamp
+from tripoint.layers.values import RequiredText, Text, Timestamp
 
 FeatureId = Annotated[str, Field(pattern=r"^[a-z_]+:[^\x00\s/?#%]+$", max_length=250)]
 
@@ -32,7 +32,7 @@ class FeatureRecord(LayerRecord):
     layer_id: LayerId
     dataset: str = ""
     """Set by a source that comes as several files, so that one file replaces only its own."""
-    title: Annotated[Text, Field(min_length=1)]
+    title: RequiredText
     severity: Severity
     geometry: Geometry
     anchor: Position | None = None

@@ -6,23 +6,28 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from shapely import Point
 from sqlalchemy import ColumnElement
-from sqlmodel import col, func, or_
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tripoint.geography.geometry import compute_bounds
+from tripoint.geography.geometry import compute_bounds, compute_distance_km, convert_to_shape
 from tripoint.layers.definitions import LayerId
 from tripoint.layers.schemas import MapFeature
 from tripoint.layers.severity import Severity
 from tripoint.layers.story_features import list_visible_stories
+from tripoint.layers.tables import StoredFeature
 from tripoint.news.categories import Category
 from tripoint.news.schemas import StorySummary
 from tripoint.news.tables import Story
 
 MAX_RELATED_STORY_COUNT = 5
+MAX_CANDIDATE_COUNT = 30
 KM_PER_DEGREE = 111.0
 EARTHQUAKE_TIME_TOLERANCE = timedelta(minutes=30)
 """Allows for feeds that round their publication times down."""
+EARTHQUAKE_NEWS_PERIOD = timedelta(days=4)
+EARTHQUAKE_RADIUS_KM = 300
 
 
 @dataclass(frozen=True)
@@ -43,7 +48,7 @@ def match_headline(pattern: str) -> ColumnElement[bool]:
 RELATION_RULES = {
     LayerId.CONFLICT_ZONES: RelationRule(col(Story.category) == Category.CONFLICT, 25),
     LayerId.EARTHQUAKES: RelationRule(
-        match_headline("(earth)?quake|tremor|aftershock|tsunami"), 300
+        match_headline("(earth)?quake|tremor|aftershock|tsunami"), EARTHQUAKE_RADIUS_KM
     ),
     LayerId.WILDFIRES: RelationRule(match_headline("(wild|bush|brush |forest )fire"), 120),
     LayerId.STORMS: RelationRule(match_headline("hurricane|typhoon|cyclone|tropical storm"), 500),
@@ -63,26 +68,59 @@ RELATION_RULES = {
 
 
 async def list_related_stories(
-    session: AsyncSession, feature: MapFeature, country_codes: Sequence[str], now: datetime
+    session: AsyncSession, feature: MapFeature, rows: Sequence[StoredFeature], now: datetime
 ) -> list[StorySummary]:
-    properties = feature.properties
-    rule = RELATION_RULES[properties.layer_id]
-    alternatives = [
-        is_story_near(feature, rule.radius_km),
-        match_headline(rf"{re.escape(properties.title)}\M"),
-    ]
-    is_in_country = col(Story.country_code).in_(country_codes)
-    if properties.layer_id is LayerId.CYBER_THREATS:
-        alternatives.append(is_in_country)
-    # A country has many minor events, and its coverage is about the larger ones.
-    elif rule.accepts_country_pin and properties.severity is not Severity.LOW:
-        alternatives.append(is_in_country & col(Story.is_location_approximate))
+    rule = RELATION_RULES[feature.properties.layer_id]
+    country_codes = [code for row in rows for code in row.country_codes]
+    conditions = [rule.subject, is_story_at_feature(feature, country_codes, rule)]
+    if feature.properties.layer_id is LayerId.EARTHQUAKES:
+        if await has_stronger_neighbor(session, rows[0]):
+            return []
+        start = feature.properties.started_at - EARTHQUAKE_TIME_TOLERANCE
+        conditions.append(col(Story.first_seen).between(start, start + EARTHQUAKE_NEWS_PERIOD))
+    stories = await list_visible_stories(session, now, *conditions, limit=MAX_CANDIDATE_COUNT)
+    if feature.properties.layer_id in (LayerId.UNDERSEA_CABLES, LayerId.PIPELINES):
+        stories = [story for story in stories if is_story_on_route(story, feature, rule.radius_km)]
+    return stories[:MAX_RELATED_STORY_COUNT]
 
-    conditions = [rule.subject, or_(*alternatives)]
-    if properties.layer_id is LayerId.EARTHQUAKES:
-        earliest_time = properties.started_at - EARTHQUAKE_TIME_TOLERANCE
-        conditions.append(col(Story.first_seen) >= earliest_time)
-    return await list_visible_stories(session, now, *conditions, limit=MAX_RELATED_STORY_COUNT)
+
+def is_story_on_route(story: StorySummary, feature: MapFeature, radius_km: float) -> bool:
+    """Measure from the line itself, since the bounding box of a long one spans many countries."""
+    if story.location is None or feature.properties.title.lower() in story.headline.lower():
+        return True
+    pin = Point(story.location.longitude, story.location.latitude)
+    return convert_to_shape(feature.geometry).distance(pin) * KM_PER_DEGREE <= radius_km
+
+
+async def has_stronger_neighbor(session: AsyncSession, earthquake: StoredFeature) -> bool:
+    """Return True for a foreshock or aftershock, since the coverage is about the main shock."""
+    time = earthquake.started_at
+    positions = await session.exec(
+        select(StoredFeature.longitude, StoredFeature.latitude).where(
+            StoredFeature.layer_id == LayerId.EARTHQUAKES,
+            col(StoredFeature.details)["magnitude"].as_float()
+            > (earthquake.details["magnitude"] or 0),
+            col(StoredFeature.started_at).between(
+                time - EARTHQUAKE_NEWS_PERIOD, time + EARTHQUAKE_NEWS_PERIOD
+            ),
+        )
+    )
+    epicenter = (earthquake.longitude, earthquake.latitude)
+    return any(compute_distance_km(epicenter, item) <= EARTHQUAKE_RADIUS_KM for item in positions)
+
+
+def is_story_at_feature(
+    feature: MapFeature, country_codes: Sequence[str], rule: RelationRule
+) -> ColumnElement[bool]:
+    names_feature = match_headline(rf"{re.escape(feature.properties.title)}\M")
+    condition = names_feature | is_story_near(feature, rule.radius_km)
+    is_in_country = col(Story.country_code).in_(country_codes)
+    if feature.properties.layer_id is LayerId.CYBER_THREATS:
+        return is_in_country
+    # A country has many minor events, and its coverage is about the larger ones.
+    if rule.accepts_country_pin and feature.properties.severity is not Severity.LOW:
+        return condition | (is_in_country & col(Story.is_location_approximate))
+    return condition
 
 
 def is_story_near(feature: MapFeature, radius_km: float) -> ColumnElement[bool]:

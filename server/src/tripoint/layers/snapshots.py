@@ -18,7 +18,7 @@ from tripoint.layers.countries import find_country_codes
 from tripoint.layers.definitions import get_layer_topic
 from tripoint.layers.records import FeatureRecord
 from tripoint.layers.tables import StoredFeature
-from tripoint.live.changes import publish_change
+from tripoint.live.changes import publish_changes
 
 
 async def store_snapshot(
@@ -50,8 +50,8 @@ async def store_snapshot(
     if changed_rows:
         connection = await session.connection()
         await connection.execute(insert(StoredFeature), changed_rows)
-    for layer_id in {row.layer_id for row in removed} | {row["layer_id"] for row in changed_rows}:
-        await publish_change(session, get_layer_topic(layer_id))
+    layer_ids = {row.layer_id for row in removed} | {row["layer_id"] for row in changed_rows}
+    await publish_changes(session, set(map(get_layer_topic, layer_ids)))
 
 
 async def load_stored_features(session: AsyncSession, source_id: str) -> dict[str, StoredFeature]:

@@ -57,6 +57,7 @@ def build_slug(text: str) -> str:
 
 
 Text = Annotated[str, BeforeValidator(clean_text)]
+RequiredText = Annotated[Text, Field(min_length=1)]
 LongText = Annotated[str, BeforeValidator(clean_long_text)]
 Link = Annotated[str | None, BeforeValidator(clean_link)]
 Timestamp = Annotated[datetime, AfterValidator(normalize_timestamp)]

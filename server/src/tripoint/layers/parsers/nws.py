@@ -2,9 +2,6 @@
 
 import json
 import re
-from typing import Annotated
-
-from pydantic import Field
 
 from tripoint.geography.geometry import Geometry, merge_polygons, normalize_geometry
 from tripoint.ingestion.parsing import ParseResult
@@ -13,7 +10,7 @@ from tripoint.layers.details import WeatherAlertDetails
 from tripoint.layers.parsers.documents import JsonObject, parse_array
 from tripoint.layers.records import FeatureId, LayerRecord
 from tripoint.layers.severity import Severity
-from tripoint.layers.values import Text, Timestamp
+from tripoint.layers.values import RequiredText, Timestamp
 
 SEVERITIES = {"Extreme": Severity.CRITICAL, "Severe": Severity.HIGH, "Moderate": Severity.MEDIUM}
 ZONE_URL_PATTERN = re.compile(r"https?://[\w.:/-]+/(\w{1,20}/\w{1,20})", re.ASCII)
@@ -21,7 +18,7 @@ ZONE_URL_PATTERN = re.compile(r"https?://[\w.:/-]+/(\w{1,20}/\w{1,20})", re.ASCI
 
 class WeatherAlert(LayerRecord):
     id: FeatureId
-    title: Annotated[Text, Field(min_length=1)]
+    title: RequiredText
     severity: Severity
     started_at: Timestamp
     geometry: Geometry | None

@@ -14,7 +14,7 @@ from tripoint.ingestion.parsing import ParseError, ParseResult, parse_records
 from tripoint.ingestion.source import Source
 from tripoint.layers.records import LayerRecord
 from tripoint.layers.source import fetch_documents, join_results
-from tripoint.layers.values import Count, Text, Timestamp
+from tripoint.layers.values import Count, RequiredText, Text, Timestamp
 
 RELEASE_COUNT = 3
 SEARCHED_MONTH_COUNT = 8
@@ -28,7 +28,7 @@ class ConflictEvent(LayerRecord):
     position: Position
     started_at: Timestamp
     updated_at: Timestamp
-    country: Text
+    country: RequiredText
     province: Text
     parties: list[Text]
     death_count: Count

@@ -10,6 +10,7 @@ import psycopg
 import typer
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.briefs import ingest_past_week
 from dev.clock import AdjustableClock
 from dev.controls import create_control_router
 from dev.databases import drop_database, get_database_url, prepare_database
@@ -68,7 +69,10 @@ def serve_api(profile: str, fixture_url: str, host: str, port: int) -> None:
 @cli.command()
 def run_worker(profile: str, fixture_url: str) -> None:
     settings = load_settings(profile, fixture_url)
-    asyncio.run(run_scheduler(settings, create_services(settings, SystemClock(), fixture_url)))
+    services = create_services(settings, SystemClock(), fixture_url)
+    if profile != LIVE_PROFILE:
+        asyncio.run(ingest_past_week(settings, services))
+    asyncio.run(run_scheduler(settings, services))
 
 
 @cli.command()

@@ -8,7 +8,7 @@ from fastapi import APIRouter
 from pydantic import AwareDatetime
 from sqlmodel import col, update
 
-from dev import mail, purchases
+from dev import briefs, mail, purchases
 from dev.clock import AdjustableClock
 from dev.databases import delete_all_rows
 from tripoint.dependencies import ContextDependency
@@ -26,6 +26,7 @@ class ClockUpdate(ApiModel):
 
 def create_control_router(clock: AdjustableClock) -> APIRouter:
     router = APIRouter(prefix="/dev", include_in_schema=False)
+    router.include_router(briefs.router)
     router.include_router(mail.router)
     router.include_router(purchases.router)
 

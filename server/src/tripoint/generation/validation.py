@@ -32,6 +32,8 @@ def validate_fields(fields: Mapping[str, str], request: GenerationRequest) -> No
             raise GenerationError(f"field {name!r} contains the forbidden sequence {match[0]!a}")
         validate_names(remove_citations(text), known_words)
         for line in text.splitlines():
+            # A quotation that contains a citation is in no single claim.
+            validate_quotations(remove_citations(line), "\n".join(request.facts))
             for claim in split_claims(line):
                 validate_claim(claim, request.facts)
 
@@ -45,8 +47,12 @@ def validate_claim(claim: Claim, facts: Sequence[str]) -> None:
     cited_text = "\n".join(facts[number - 1] for number in claim.fact_numbers)
     if unknown_numbers := extract_numbers(claim.text) - extract_numbers(cited_text):
         raise GenerationError(f"numbers {sorted(unknown_numbers)} are not in the cited facts")
-    for match in QUOTATION.finditer(claim.text):
-        if normalize_phrase(match[1] or match[2]) not in normalize_phrase(cited_text):
+    validate_quotations(claim.text, cited_text)
+
+
+def validate_quotations(text: str, source_text: str) -> None:
+    for match in QUOTATION.finditer(text):
+        if normalize_phrase(match[1] or match[2]) not in normalize_phrase(source_text):
             raise GenerationError(f"quotation {match[0]!r:.80} is not in the cited facts")
 
 

@@ -9,7 +9,8 @@ BLOCK_COORDINATE_DECIMALS = 3
 """About 100 m."""
 
 HOUSE_NUMBER = re.compile(
-    r"(?P<number>\d+)[a-z]?(?: ?- ?\d+| 1/2)?(?: (?:blk|block)(?: of)?)? (?P<street>.+)", re.I
+    r"(?P<number>\d+)[a-z]?(?: ?- ?(?:\d+|[a-z])| 1/2)?(?: (?:blk|block)(?: of)?)? (?P<street>.+)",
+    re.I,
 )
 UNIT_SUFFIX = re.compile(r" ?(?:#|,|\b(?:apt|bldg|ste|suite|unit|spc|trlr)\b).*", re.I)
 MILE_MARKER = re.compile(r"(?:\d+ )?mm(\d+) .*?(\d+(?:\.\d+)?)", re.I)

@@ -1,6 +1,7 @@
 """How the dispatch feeds are downloaded and stored."""
 
 import asyncio
+import codecs
 import logging
 from collections.abc import Callable
 from dataclasses import dataclass, replace
@@ -58,7 +59,8 @@ class DispatchSource(Source[IncidentRecord]):
 class SeattleSource(DispatchSource):
     def parse_body(self, body: bytes) -> DispatchResult:
         """Parse a saved copy of either of Seattle's two documents."""
-        return parse_units_page(body) if body.lstrip().startswith(b"<") else self.parse_feed(body)
+        is_page = body.removeprefix(codecs.BOM_UTF8).lstrip().startswith(b"<")
+        return parse_units_page(body) if is_page else self.parse_feed(body)
 
     async def download_calls(self, context: Context, request: FetchRequest) -> DispatchResult:
         calls = await super().download_calls(context, request)

@@ -5,14 +5,19 @@ from typing import Any
 
 from tripoint.incidents.addresses import format_address, round_coordinate
 from tripoint.incidents.feeds.call_types import AUSTIN_CALL_TYPES, find_call_type
-from tripoint.incidents.feeds.records import JSON_ROWS, DispatchResult, IncidentRecord, parse_calls
+from tripoint.incidents.feeds.records import (
+    DispatchResult,
+    IncidentRecord,
+    load_json_rows,
+    parse_calls,
+)
 from tripoint.incidents.tables import IncidentStatus
 
 STATUSES = {"ACTIVE": IncidentStatus.ACTIVE, "ARCHIVED": IncidentStatus.CLOSED}
 
 
 def parse_reports(body: bytes) -> DispatchResult:
-    rows = JSON_ROWS.validate_json(body)
+    rows = load_json_rows(body)
     return parse_calls(rows, lambda row: row["traffic_report_id"], parse_report)
 
 

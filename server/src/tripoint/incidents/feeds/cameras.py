@@ -6,7 +6,7 @@ from typing import Annotated, Any
 from pydantic import BaseModel, HttpUrl, UrlConstraints
 
 from tripoint.incidents.addresses import format_address
-from tripoint.incidents.feeds.records import JSON_ROWS, RequiredText, UsLatitude, UsLongitude
+from tripoint.incidents.feeds.records import RequiredText, UsLatitude, UsLongitude, load_json_rows
 from tripoint.ingestion.parsing import ParseResult, parse_records
 
 CALTRANS_CAMERA_NUMBER = re.compile(r" : (?:\(\w+\) )?")
@@ -20,12 +20,8 @@ class CameraRecord(BaseModel):
     lon: UsLongitude
 
 
-class CaltransDocument(BaseModel):
-    data: list[Any]
-
-
 def parse_caltrans_cameras(body: bytes) -> ParseResult[CameraRecord]:
-    return parse_records(CaltransDocument.model_validate_json(body).data, parse_caltrans_camera)
+    return parse_records(load_json_rows(body, "data"), parse_caltrans_camera)
 
 
 def parse_caltrans_camera(row: dict[str, Any]) -> CameraRecord | None:
@@ -41,7 +37,7 @@ def parse_caltrans_camera(row: dict[str, Any]) -> CameraRecord | None:
 
 
 def parse_austin_cameras(body: bytes) -> ParseResult[CameraRecord]:
-    return parse_records(JSON_ROWS.validate_json(body), parse_austin_camera)
+    return parse_records(load_json_rows(body), parse_austin_camera)
 
 
 def parse_austin_camera(row: dict[str, Any]) -> CameraRecord:

@@ -1,5 +1,6 @@
 """What every dispatch parser returns."""
 
+import json
 from collections.abc import Callable, Collection
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
@@ -12,7 +13,6 @@ from tripoint.ingestion.parsing import ParseError, ParseResult, RawT, parse_reco
 from tripoint.layers.severity import Severity
 from tripoint.layers.values import Text
 
-JSON_ROWS = TypeAdapter(list[Any])
 MAX_CALL_COUNT = 10_000
 
 EARLIEST_TIME = datetime(2000, 1, 1, tzinfo=UTC)
@@ -59,6 +59,18 @@ class DispatchResult(ParseResult[IncidentRecord]):
     """Every call in the document, including the malformed and the excluded ones."""
     excluded_ids: set[str] = field(default_factory=set)
     """Calls whose type is not on the allowlist."""
+
+
+def load_json_rows(body: bytes, key: str | None = None) -> list[Any]:
+    """Return the array that is the whole of `body`, or the value of its `key`."""
+    try:
+        document = json.loads(body)
+    except RecursionError as error:
+        raise ParseError("the JSON document is nested too deeply") from error
+    rows = document.get(key) if isinstance(document, dict) else document
+    if not isinstance(rows, list):
+        raise ParseError(f"expected a JSON array at {key or 'the top level'}")
+    return rows
 
 
 def parse_calls(

@@ -10,7 +10,12 @@ from lxml import etree
 from tripoint.incidents.addresses import format_address, round_coordinate
 from tripoint.incidents.agencies import PACIFIC_TIME
 from tripoint.incidents.feeds.call_types import SEATTLE_CALL_TYPES, find_call_type
-from tripoint.incidents.feeds.records import JSON_ROWS, DispatchResult, IncidentRecord, parse_calls
+from tripoint.incidents.feeds.records import (
+    DispatchResult,
+    IncidentRecord,
+    load_json_rows,
+    parse_calls,
+)
 from tripoint.incidents.tables import IncidentStatus
 from tripoint.incidents.units import parse_unit_codes
 from tripoint.ingestion.parsing import ParseError
@@ -29,9 +34,7 @@ class PageRow(NamedTuple):
 
 
 def parse_call_list(body: bytes) -> DispatchResult:
-    return parse_calls(
-        JSON_ROWS.validate_json(body), lambda row: row["incident_number"], parse_call
-    )
+    return parse_calls(load_json_rows(body), lambda row: row["incident_number"], parse_call)
 
 
 def parse_call(call_id: str, row: dict[str, Any]) -> IncidentRecord | None:

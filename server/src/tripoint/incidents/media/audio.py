@@ -31,9 +31,7 @@ class AudioProperties:
 
 def inspect_audio(content: bytes) -> AudioProperties:
     try:
-        container = av.open(
-            io.BytesIO(content), "r", container_options=DEMUXER_OPTIONS, metadata_errors="ignore"
-        )
+        container = av.open(io.BytesIO(content), "r", container_options=DEMUXER_OPTIONS)
     except (av.FFmpegError, ValueError) as error:
         raise UnsupportedMediaError(SUPPORTED_FORMATS) from error
     with container:

@@ -16,6 +16,7 @@ MAX_TRAILING_TIME = timedelta(minutes=5)
 RADIO_WORDS = frozenset({"main", "water", "front", "center", "station", "park", "line", "side"})
 """Street names that count only with their suffix, since any radio call may contain the word."""
 
+BLOCK = re.compile(r"(\d+) block of ")
 STREET_SEPARATOR = re.compile(r" (?:&|at|to|from) ")
 DIRECTION = re.compile(r"[ns]?[ew]?|(north|south)?(east|west)?(bound)?")
 
@@ -47,21 +48,23 @@ def is_mentioned(incident: Incident, tokens: list[str]) -> bool:
 
     A unit alone is not enough: it may have left for a medical call, or belong to another city.
     """
-    block, _, address = incident.address.rpartition(" block of ")
+    block = BLOCK.search(incident.address)
+    address = BLOCK.sub("", incident.address)
     streets = {extract_street_name(street) for street in STREET_SEPARATOR.split(address)}
-    mentioned_streets = [street for street in streets if find_phrase(tokens, street)]
+    mentioned_streets = [street for street in sorted(streets) if find_phrase(tokens, street)]
     if not mentioned_streets:
         return False
-    return (
-        len(mentioned_streets) > 1
-        or any(find_phrase(tokens, tokenize_speech(unit)) for unit in incident.units)
-        or block in list_mentioned_blocks(tokens, mentioned_streets[0])
-    )
+    if block and (mentioned_blocks := list_mentioned_blocks(tokens, mentioned_streets[0])):
+        return int(block[1]) in mentioned_blocks
+    has_unit = any(find_phrase(tokens, tokenize_speech(unit)) for unit in incident.units)
+    return has_unit or len(mentioned_streets) > 1
 
 
 def extract_street_name(street: str) -> tuple[str, ...]:
     """Return the tokens that identify `street`: "harbor", "3 ave" or "route 5"."""
     tokens = tokenize_without_directions(street)
+    if set(tokens) <= set(STREET_SUFFIXES.values()):
+        return ()
     if any(token.isdigit() for token in tokens[:2]):
         return tuple(tokens[:2])
     for index, token in enumerate(tokens[1:], start=1):
@@ -71,9 +74,10 @@ def extract_street_name(street: str) -> tuple[str, ...]:
     return tuple(tokens)
 
 
-def list_mentioned_blocks(tokens: list[str], street: Sequence[str]) -> list[str]:
+def list_mentioned_blocks(tokens: list[str], street: Sequence[str]) -> set[int]:
     preceding_tokens = [tokens[index - 1] for index in find_phrase(tokens, street) if index > 0]
-    return [str(round_to_block(int(token))) for token in preceding_tokens if token.isdigit()]
+    # A number below 100 before the street is usually a unit's.
+    return {round_to_block(int(token)) for token in preceding_tokens if token.isdigit()} - {0}
 
 
 def find_phrase(tokens: list[str], phrase: Sequence[str]) -> list[int]:

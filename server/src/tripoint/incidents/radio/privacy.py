@@ -17,7 +17,7 @@ PERSONAL_DETAIL = re.compile(
         | cpr | cardiac | heart\s+attack | chest\s+pains? | stroke | seizures? | overdoses? | narcan
         | (un)?conscious | unresponsive | breathing(?!\s+(air|apparatus)) | shortness\s+of\s+breath
         | pulse | vitals | blood | bleeding | lacerations? | fracture[ds]?
-        | (head|neck|back)\s+(injur\w+|pain)
+        | (head|neck|back)\s+(injur\w+|pain) | victims? | burns\s+to | inhalation | deceased
         | diabetic | pregnant | allergic | intoxicated | suicid\w+ | psych\w* | gunshot | doa
     )\b""",
     re.IGNORECASE | re.VERBOSE,
@@ -27,10 +27,11 @@ NUMBERED_NOUNS = [*UNIT_KINDS_BY_CALL_SIGN, "truck", "highway", "route", "inters
 STREET_ADDRESS = re.compile(
     "".join(f"(?<!{noun} )" for noun in NUMBERED_NOUNS)
     + r"(?<![\w-])(?P<number>\d{3,6}),? "
-    + r"(?P<street>(?:(?!(?:block|feet|at|on|and|to|of|in|is|the)\b)[\w']+\.? ){1,5}?"
+    + r"(?P<street>(?-i:[A-Z][a-z]+)|(?:(?!(?:block|feet|at|on|and|to|of|in|is|the)\b)[\w']+\.? ){1,5}?"
     + rf"(?:{'|'.join([*STREET_SUFFIXES, *STREET_SUFFIXES.values()])}))\b",
     re.IGNORECASE,
 )
+"""A number, other than a unit's or a route's, before a capitalised word or a street suffix."""
 
 
 def find_personal_detail(text: str) -> str | None:

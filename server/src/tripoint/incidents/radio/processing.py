@@ -118,4 +118,4 @@ async def delete_calls(context: Context, condition: ColumnElement[bool]) -> None
     async with context.begin_transaction() as session:
         await lock_incidents(session)
         # Deleting the files before the commit means that a killed worker leaves no audio behind.
-        await delete_media_files(context.settings, list(await session.scalars(statement)))
+        await delete_media_files(context.settings, (await session.exec(statement)).scalars().all())

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from tripoint.incidents.tables import TranscriptSegment
 from tripoint.layers.values import collapse_whitespace
 
-TIMED_LINE = re.compile(r"\[?(\d{1,2}):([0-5]\d(?:\.\d+)?)(?:\] ?| )(?:[-–] )?(.+)")
+TIMED_LINE = re.compile(r"\[?(?:0?0:)?(\d{1,2}):([0-5]\d(?:\.\d+)?)(?:\] ?| )(?:[-–] )?(.+)")
 BYTE_ORDER_MARK = "\ufeff"
 
 

@@ -1,7 +1,7 @@
 const preset = require('jest-expo/jest-preset');
 
-/** Packages that ship untranspiled modules, in addition to the preset's. */
-const ES_MODULE_PACKAGES = '@rneui|@rnmapbox|@shopify/flash-list|d3-|internmap';
+/** Packages that ship untranspiled modules or worklets, in addition to the preset's. */
+const TRANSFORMED_PACKAGES = '@gorhom|@rneui|@rnmapbox|@shopify/flash-list|d3-|internmap';
 
 const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
 
@@ -18,7 +18,7 @@ module.exports = {
   },
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
-    packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+    packagePattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES}|`),
     ...otherPatterns,
   ],
   testTimeout: 90_000,

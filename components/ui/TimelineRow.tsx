@@ -56,7 +56,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.borderStrong,
   },
-  line: { flex: 1, width: 2, backgroundColor: colors.border },
+  line: { flex: 1, width: 2, minHeight: SPACING.md, backgroundColor: colors.border },
   content: { flex: 1, gap: 2 },
   spacedContent: { paddingBottom: SPACING.md },
   title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },

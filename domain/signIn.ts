@@ -8,6 +8,6 @@ export function normalizeEmail(text: string): string {
 /** Returns the code in typed or pasted `text`, which may be a whole email or contain separators. */
 export function extractCode(text: string): string {
   const normalizedText = text.normalize('NFKC');
-  const completeCode = new RegExp(`\\d{${CODE_LENGTH}}(?!\\d)`).exec(normalizedText)?.[0];
+  const completeCode = new RegExp(`\\d{${CODE_LENGTH}}`).exec(normalizedText)?.[0];
   return completeCode ?? normalizedText.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }

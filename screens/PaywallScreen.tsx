@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   closeButton: { position: 'absolute', top: SPACING.sm, right: SPACING.lg, zIndex: 1 },
   content: {
     flexGrow: 1,
-    gap: SPACING.xl,
+    gap: 20,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },

@@ -1,6 +1,8 @@
 import { type QueryClient, type QueryFilters, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
+import { QUERY_CACHE_KEY } from '@/adapters/api/persistence';
+import { useServices } from '@/contexts/ServicesContext';
 import { useIsPremium } from '@/hooks/useIsPremium';
 import { useEntitlementStore } from '@/state/entitlement';
 
@@ -13,6 +15,7 @@ const IS_PREMIUM_CACHE_KEY = ['isPremiumCache'];
 
 /** Refetches the queries that depend on the tier after a purchase, and clears them after a lapse. */
 export function useTierCache(): void {
+  const { cacheStorage } = useServices();
   const queryClient = useQueryClient();
   const isPremium = useIsPremium();
   const checkedAt = useEntitlementStore((state) => state.entitlement?.checkedAt);
@@ -21,10 +24,14 @@ export function useTierCache(): void {
   // `checkedAt` renews the saved flag, which would otherwise expire like any other cache entry.
   useEffect(() => {
     if (isPremium && !wasPremium.current) void refetchTierQueries(queryClient);
-    if (!isPremium && wasPremium.current) void queryClient.resetQueries(TIER_QUERIES);
+    if (!isPremium && wasPremium.current) {
+      // The next save is throttled, and the app may close before it.
+      void cacheStorage.removeItem(QUERY_CACHE_KEY);
+      void queryClient.resetQueries(TIER_QUERIES);
+    }
     wasPremium.current = isPremium;
     queryClient.setQueryData(IS_PREMIUM_CACHE_KEY, isPremium);
-  }, [isPremium, checkedAt, queryClient]);
+  }, [isPremium, checkedAt, queryClient, cacheStorage]);
 }
 
 export async function refetchTierQueries(queryClient: QueryClient): Promise<void> {

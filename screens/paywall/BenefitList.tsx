@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { SPACING } from '@/lib/theme';
 
 const BENEFITS = [
@@ -13,18 +14,22 @@ const BENEFITS = [
   { key: 'radio', icon: 'radio-handheld' },
 ] as const;
 
+/** A short phone omits the details, so that both plans are visible without scrolling. */
 export function BenefitList(): ReactNode {
   const { t } = useTranslation('paywall');
+  const isTallWindow = useIsTallWindow();
   return (
-    <View style={styles.list}>
+    <View style={{ gap: isTallWindow ? SPACING.md : 6 }}>
       {BENEFITS.map(({ key, icon }) => (
         <View key={key} accessible style={styles.row}>
-          <IconBadge icon={icon} size={40} />
+          <IconBadge icon={icon} size={isTallWindow ? 40 : 28} />
           <View style={styles.text}>
             <AppText variant="bodyStrong">{t(`benefits.${key}.title`)}</AppText>
-            <AppText variant="detail" color="textSecondary">
-              {t(`benefits.${key}.detail`)}
-            </AppText>
+            {isTallWindow && (
+              <AppText variant="detail" color="textSecondary">
+                {t(`benefits.${key}.detail`)}
+              </AppText>
+            )}
           </View>
         </View>
       ))}
@@ -33,7 +38,6 @@ export function BenefitList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, gap: 2 },
 });

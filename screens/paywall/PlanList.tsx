@@ -7,7 +7,7 @@ import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { AppText } from '@/components/ui/AppText';
 import { useServices } from '@/contexts/ServicesContext';
 import { PLANS, STORE_NAMES } from '@/domain/billing';
-import { RADII, SPACING, TEXT_VARIANTS } from '@/lib/theme';
+import { RADII, TEXT_VARIANTS } from '@/lib/theme';
 
 import { CurrentPlanRow, PLAN_ROW_HEIGHT, PlanOption } from './PlanOption';
 import type { Checkout } from './useCheckout';
@@ -74,5 +74,5 @@ function Offers({ checkout }: { checkout: Checkout }): ReactNode {
 
 const styles = StyleSheet.create({
   list: { gap: 10 },
-  terms: { minHeight: TERMS_HEIGHT, marginTop: SPACING.xs },
+  terms: { minHeight: TERMS_HEIGHT },
 });

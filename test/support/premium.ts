@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { FAKE_PURCHASES_KEY } from '@/dev/fakes/purchases';
+import type { Plan } from '@/domain/billing';
 import { setEntitlement } from '@/state/entitlement';
 import { SESSION_TOKEN_KEY } from '@/state/session';
 import { buildEntitlement, buildSession, FREE_ENTITLEMENT } from '@/test/builders/accounts';
@@ -10,12 +11,12 @@ import type { TestServices } from './services';
 
 beforeEach(() => AsyncStorage.removeItem(FAKE_PURCHASES_KEY));
 
-/** Puts the device and the API in the state that follows a lifetime purchase. */
-export async function grantPremium(services: TestServices) {
+/** Puts the device and the API in the state that follows a purchase. */
+export async function grantPremium(services: TestServices, plan: Plan = 'lifetime') {
   await services.secureStorage.setItem(SESSION_TOKEN_KEY, 'premium-token');
-  setEntitlement({ source: 'lifetime', expiresAt: null, checkedAt: Date.now() });
+  setEntitlement({ source: plan, expiresAt: null, checkedAt: Date.now() });
   if (!api.hasHandler('GET /entitlement')) {
-    api.setResponse('GET /entitlement', buildEntitlement('lifetime'));
+    api.setResponse('GET /entitlement', buildEntitlement(plan));
   }
 }
 

@@ -9,6 +9,7 @@ import jwt
 from pydantic import BaseModel, ConfigDict, SecretStr, ValidationError
 
 GRANT_TYPE = "urn:ietf:params:oauth:grant-type:jwt-bearer"
+ASSERTION_ALGORITHM = "RS256"
 ASSERTION_LIFETIME = timedelta(hours=1)
 EXPIRY_MARGIN = timedelta(minutes=1)
 REQUEST_TIMEOUT_SECONDS = 8
@@ -42,6 +43,9 @@ class AccessTokenProvider:
     def __init__(self, account: ServiceAccount, scope: str) -> None:
         self._account = account
         self._scope = scope
+        self._signing_key = jwt.Key.load(
+            account.private_key.get_secret_value(), ASSERTION_ALGORITHM
+        )
         self._lock = asyncio.Lock()
         self._access_token = ""
         self._expires_at: datetime | None = None
@@ -74,4 +78,4 @@ class AccessTokenProvider:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        return jwt.encode(claims, self._account.private_key.get_secret_value(), "RS256")
+        return jwt.encode(claims, self._signing_key, ASSERTION_ALGORITHM)

@@ -30,3 +30,12 @@ async def create_user(context, *, premium_duration=None, email=None, language="e
             )
         token = await create_session_token(context, session, user.id)
     return CreatedUser(user.id, {"Authorization": f"Bearer {token}"})
+
+
+async def get_entitlement(client, headers):
+    return (await client.get("/entitlement", headers=headers)).json()
+
+
+async def submit_purchase(client, headers, proof="proof", *, store="apple", plan="weekly"):
+    body = {"store": store, "plan": plan, "proof": proof}
+    return await client.post("/purchases", json=body, headers=headers)

@@ -21,18 +21,19 @@ async def create_session_token(context: Context, session: AsyncSession, user_id:
     user_session = UserSession(user_id=user_id, expires_at=expires_at)
     session.add(user_session)
     claims = {"aud": TOKEN_AUDIENCE, "sid": str(user_session.id)}
-    return jwt.encode(claims, context.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(context.settings), TOKEN_ALGORITHM)
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID | None:
     """Return the session id in `token`, or None if this server did not sign it."""
     try:
         claims = jwt.decode(
-            token,
-            settings.secret_key.get_secret_value(),
-            [TOKEN_ALGORITHM],
-            audience=TOKEN_AUDIENCE,
+            token, load_signing_key(settings), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE
         )
     except jwt.InvalidTokenError:
         return None
     return UUID(claims["sid"])
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)

@@ -35,7 +35,7 @@ class SubscriptionPurchase(ApiModel):
     acknowledgement_state: str = ""
     start_time: AwareDatetime | None = None
     latest_order_id: str = ""
-    line_items: list[LineItem] = []
+    line_items: tuple[LineItem, ...] = ()
 
 
 class ProductPurchase(ApiModel):
@@ -57,7 +57,7 @@ class TokenPagination(ApiModel):
 
 
 class VoidedPurchasePage(ApiModel):
-    voided_purchases: list[VoidedPurchase] = []
+    voided_purchases: tuple[VoidedPurchase, ...] = ()
     token_pagination: TokenPagination = TokenPagination()
 
 

@@ -30,7 +30,8 @@ const services = {
   secureStorage: AsyncStorage,
   cacheStorage: AsyncStorage,
   system: browserSystemActions,
-  video,
+  // expo-video implements isPictureInPictureSupported for phones only.
+  video: { ...video, isPictureInPictureSupported: () => document.pictureInPictureEnabled },
   MapView: MapLibreMap,
   TimePicker: BrowserTimePicker,
   WebPage: FrameWebPage,

@@ -1,5 +1,10 @@
-from pydantic import BaseModel
+from pathlib import Path
+
+from pydantic import BaseModel, FilePath
+
+DEFAULT_CATALOGUE = Path(__file__).parent / "data" / "channels.tsv"
 
 
 class ChannelSettings(BaseModel):
-    pass
+    channel_catalogue: FilePath = DEFAULT_CATALOGUE
+    """TSV or CSV file with one row per channel. The worker rereads it before each check."""

@@ -68,7 +68,7 @@ function buildCountryLabel({ geometry, properties: { name } }: Country): Feature
     .map((coordinates): Polygon => ({ type: 'Polygon', coordinates }))
     .reduce((largest, polygon) => (geoArea(polygon) > geoArea(largest) ? polygon : largest));
   // The zoom at which the country is about as wide as its label.
-  const minZoom = Math.round(Math.log2(0.42 / Math.sqrt(geoArea(mainland))));
+  const minZoom = Math.round(Math.log2(0.36 / Math.sqrt(geoArea(mainland))));
   return buildFeature({ type: 'Point', coordinates: geoCentroid(mainland) }, 'countryLabel', {
     name: SHORT_NAMES[name] ?? name,
     minZoom,

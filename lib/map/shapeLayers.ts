@@ -32,6 +32,24 @@ export function buildZoneLayers(): StyleLayer[] {
   ];
 }
 
+/** A hotspot lies under the pins of its own stories, so it is a ring wide enough to surround them. */
+export function buildHotspotLayers(): StyleLayer[] {
+  return [
+    {
+      id: 'hotspot',
+      type: 'circle',
+      paint: {
+        'circle-radius': interpolateZoom(17, 44),
+        'circle-color': FEATURE_COLOR,
+        'circle-opacity': 0.14,
+        'circle-stroke-color': FEATURE_COLOR,
+        'circle-stroke-width': 1,
+        'circle-stroke-opacity': 0.7,
+      },
+    },
+  ];
+}
+
 export function buildLineLayers(): StyleLayer[] {
   const paint = {
     'line-color': FEATURE_COLOR,

@@ -17,6 +17,7 @@ import { buildHaloLayers, buildRingLayers } from './markerLayers';
 import { buildNewsPinLayers } from './newsLayers';
 import {
   buildDeviceLayers,
+  buildHotspotLayers,
   buildLineLayers,
   buildSelectedShapeLayer,
   buildSiteDotLayers,
@@ -45,7 +46,8 @@ const SITE_LAYER_IDS: LayerId[] = ['military_bases', 'nuclear_sites'];
 const MARKER_RADIUS = 11.5;
 const SELECTED_MARKER_RADIUS = 16;
 
-/** Added to the width of a marker, this gives a 44-point target. */
+// Added to the width of what is drawn, each gives a target of about 44 points.
+const HALO_HITBOX_SIZE = 6;
 const MARKER_HITBOX_SIZE = 20;
 const LINE_HITBOX_SIZE = 40;
 
@@ -61,6 +63,12 @@ export const FEATURE_SOURCES = {
     hitboxSize: LINE_HITBOX_SIZE,
     convertItem: toShape,
     buildLayers: buildLineLayers,
+  },
+  hotspots: {
+    id: 'hotspots',
+    hitboxSize: HALO_HITBOX_SIZE,
+    convertItem: toShape,
+    buildLayers: buildHotspotLayers,
   },
   siteDots: {
     id: 'site-dots',
@@ -80,8 +88,7 @@ export const FEATURE_SOURCES = {
   },
   news: {
     id: 'news',
-    // The halo already makes a pin nearly 44 points wide.
-    hitboxSize: 6,
+    hitboxSize: HALO_HITBOX_SIZE,
     cluster: NEWS_CLUSTERING,
     convertItem: toNewsPin,
     buildLayers: (colors) => [
@@ -101,7 +108,7 @@ export const TRACK_SOURCE: SourceDefinition<Aircraft> = {
 
 export const AIRCRAFT_SOURCE: SourceDefinition<LabeledAircraft> = {
   id: 'aircraft',
-  hitboxSize: 12,
+  hitboxSize: HALO_HITBOX_SIZE,
   convertItem: (aircraft, colors) => toAircraftPoint(aircraft, colors, aircraft.altitudeLabel),
   buildLayers: buildAircraftLayers,
 };
@@ -135,6 +142,7 @@ export function listSourceNames(
   hasSiteMarkers: boolean,
 ): FeatureSourceName[] {
   if (layerId === 'verified_news') return ['news'];
+  if (layerId === 'intelligence_hotspots') return ['hotspots'];
   if (geometry.type === 'Point') {
     return SITE_LAYER_IDS.includes(layerId) && !hasSiteMarkers ? ['siteDots'] : ['markers'];
   }

@@ -1,8 +1,8 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
-import { getItemCoordinate, getItemId, isFeature, type MapItem } from '@/domain/map/items';
+import { getItemCoordinate, getItemId, type MapItem } from '@/domain/map/items';
 import type { Coordinate, MapPress } from '@/domain/map/mapView';
-import { canSplitCluster, resolvePressedIds } from '@/domain/map/press';
+import { canSplitCluster, findPressedItems, resolvePressedIds } from '@/domain/map/press';
 import { useFeatureDetail } from '@/hooks/map/useFeatureDetail';
 import { playSelectionHaptic } from '@/lib/haptics';
 
@@ -32,10 +32,11 @@ export function useSelection(items: MapItem[], mapCamera: MapCamera): Selection 
   const { itemId, linkedFeatureId, clusterItemIds } = state;
   const linkedFeature = useFeatureDetail(linkedFeatureId).data;
 
-  function selectPressedItems(ids: string[], pressedCoordinate: Coordinate): void {
-    const idSet = new Set(ids);
-    const coordinates = items.filter((item) => idSet.has(getItemId(item))).map(getItemCoordinate);
-    if (coordinates.length === 0) return;
+  function selectPressedItems(pressedIds: string[], pressedCoordinate: Coordinate): void {
+    const pressedItems = findPressedItems(items, pressedIds);
+    if (pressedItems.length === 0) return;
+    const ids = pressedItems.map(getItemId);
+    const coordinates = pressedItems.map(getItemCoordinate);
     playSelectionHaptic();
     if (canSplitCluster(coordinates, mapCamera.camera.zoom)) {
       setState({});

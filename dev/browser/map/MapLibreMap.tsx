@@ -1,11 +1,10 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
-import type { Map as MapLibre, MapMouseEvent } from 'maplibre-gl';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/components/ui/AppText';
 import type { MapSource, MapViewProps } from '@/domain/map/mapView';
 import { PALETTES, SPACING } from '@/lib/theme';
+import type { Map as MapLibre, MapMouseEvent } from 'maplibre-gl';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { buildBasemapLayers } from './basemapStyle';
 import { createMap, findPress, loadImages, setLayer, setSource } from './mapLibre';

@@ -1,10 +1,9 @@
+import { FONTS, type Palette } from '@/lib/theme';
 import type {
   ExpressionSpecification,
   LayerSpecification,
   StyleSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-
-import { FONTS, type Palette } from '@/lib/theme';
 
 /** The files that dev/scripts/buildPreviewBasemap.ts writes. */
 export const BASEMAP_SOURCES: StyleSpecification['sources'] = {
@@ -84,7 +83,7 @@ export function buildBasemapLayers(colors: Palette): LayerSpecification[] {
         'text-transform': 'uppercase',
         'text-letter-spacing': 0.12,
         'text-max-width': 7,
-        'text-padding': 6,
+        'text-padding': 2,
         'symbol-sort-key': ['get', 'minZoom'],
       },
       paint: labelPaint,

@@ -1,12 +1,3 @@
-import { Asset } from 'expo-asset';
-import {
-  type GeoJSONSource,
-  type LayerSpecification,
-  Map as MapLibre,
-  type MapMouseEvent,
-  setWorkerUrl,
-} from 'maplibre-gl';
-
 import {
   type MapPress,
   type MapSource,
@@ -17,6 +8,14 @@ import {
 } from '@/domain/map/mapView';
 import { GLYPH_SCALE, GLYPHS } from '@/lib/map/glyphs';
 import { FONTS } from '@/lib/theme';
+import { Asset } from 'expo-asset';
+import {
+  type GeoJSONSource,
+  type LayerSpecification,
+  Map as MapLibre,
+  type MapMouseEvent,
+  setWorkerUrl,
+} from 'maplibre-gl';
 
 import { BASEMAP_SOURCES, drawGridImage, GRID_IMAGE_ID } from './basemapStyle';
 

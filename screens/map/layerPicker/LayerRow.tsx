@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Layer } from '@/adapters/api/generated';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Touchable } from '@/components/ui/Touchable';
-import { useColors } from '@/hooks/useColors';
 import { LAYER_APPEARANCE } from '@/lib/map/appearance';
 import { SPACING } from '@/lib/theme';
 
 import { LayerStatus } from './LayerStatus';
 import { AltitudeLegend } from './MapLegend';
+import { SwitchIndicator } from './SwitchIndicator';
 
 interface LayerRowProps {
   layer: Layer;
@@ -21,10 +21,8 @@ interface LayerRowProps {
   onToggle: () => void;
 }
 
-/** The whole row is the switch; the native one only shows its state. */
 export function LayerRow({ layer, isActive, isLocked, onToggle }: LayerRowProps): ReactNode {
   const { t } = useTranslation('map');
-  const colors = useColors();
   const name = t(`layers.${layer.id}.name`);
   return (
     <Touchable
@@ -41,15 +39,7 @@ export function LayerRow({ layer, isActive, isLocked, onToggle }: LayerRowProps)
         {layer.id === 'military_aircraft' && <AltitudeLegend />}
       </View>
       {isLocked && <Icon name="lock" size={16} color="textSecondary" />}
-      <View aria-hidden style={styles.switch}>
-        <Switch
-          value={isActive}
-          tabIndex={-1}
-          thumbColor={colors.onFill}
-          trackColor={{ true: colors.accentFill, false: colors.borderStrong }}
-          ios_backgroundColor={colors.borderStrong}
-        />
-      </View>
+      <SwitchIndicator isOn={isActive} />
     </Touchable>
   );
 }
@@ -57,5 +47,4 @@ export function LayerRow({ layer, isActive, isLocked, onToggle }: LayerRowProps)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
   text: { flex: 1 },
-  switch: { pointerEvents: 'none' },
 });

@@ -54,6 +54,7 @@ export function AircraftHeading({
   const { t } = useTranslation('map');
   const formatAltitude = useAltitudeFormatter();
   const age = useAge(aircraft.seenAt);
+  const hasAltitudeStat = isLarge && aircraft.altitudeFt !== null;
   const color = ALTITUDE_COLORS[getAltitudeBand(aircraft)];
   return (
     <Heading
@@ -63,7 +64,7 @@ export function AircraftHeading({
       label={t('layers.military_aircraft.item')}
       details={[age]}
       title={aircraft.callsign ?? t('aircraft.noCallsign')}
-      pill={<Pill label={formatAltitude(aircraft)} color={color} />}
+      pill={!hasAltitudeStat && <Pill label={formatAltitude(aircraft)} color={color} />}
     />
   );
 }

@@ -48,8 +48,9 @@ export function ItemList({
     .flatMap((group) => group.items)
     .slice(0, onClose ? CLUSTER_LEAD_COUNT : VIEW_LEAD_COUNT);
   const sections = groups
-    .map((group) => ({
+    .map((group, index) => ({
       key: group.kind,
+      hasTitle: index > 0,
       data: group.items.filter((item) => !leadItems.includes(item)),
     }))
     .filter((section) => section.data.length > 0);
@@ -72,8 +73,8 @@ export function ItemList({
         </View>
         {onClose && <IconButton icon="close" label={t('common:actions.close')} onPress={onClose} />}
       </View>
-      {leadItems.map((item) => (
-        <ItemRow key={getItemId(item)} item={item} onSelect={onSelect} />
+      {leadItems.map((item, index) => (
+        <ItemRow key={getItemId(item)} item={item} isFirst={index === 0} onSelect={onSelect} />
       ))}
       {items.length === 0 && <EmptyList status={status} />}
     </View>
@@ -86,10 +87,12 @@ export function ItemList({
       stickySectionHeadersEnabled={false}
       windowSize={5}
       ListHeaderComponent={summary}
-      renderSectionHeader={({ section: { key } }) =>
-        key === groups[0]?.kind ? null : <SectionHeader title={t(`list.sections.${key}`)} />
+      renderSectionHeader={({ section: { key, hasTitle } }) =>
+        hasTitle ? <SectionHeader title={t(`list.sections.${key}`)} /> : null
       }
-      renderItem={({ item }) => <ItemRow item={item} onSelect={onSelect} />}
+      renderItem={({ item, index, section }) => (
+        <ItemRow item={item} isFirst={index === 0 && section.hasTitle} onSelect={onSelect} />
+      )}
       onContentSizeChange={(_width, height) => measurer.setContentHeight(height)}
       contentContainerStyle={styles.content}
     />

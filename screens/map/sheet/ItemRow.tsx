@@ -9,13 +9,14 @@ import { StoryHeading } from './StoryHeading';
 
 interface ItemRowProps {
   item: MapItem;
+  isFirst: boolean;
   onSelect: (item: MapItem) => void;
 }
 
-export function ItemRow({ item, onSelect }: ItemRowProps): ReactNode {
+export function ItemRow({ item, isFirst, onSelect }: ItemRowProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable onPress={() => onSelect(item)} style={styles.row}>
+    <Touchable onPress={() => onSelect(item)} style={[styles.row, !isFirst && styles.dividedRow]}>
       {renderHeading(item)}
     </Touchable>
   );
@@ -28,5 +29,6 @@ function renderHeading(item: MapItem): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { paddingVertical: 11, borderBottomWidth: 1, borderBottomColor: colors.border },
+  row: { paddingVertical: 12 },
+  dividedRow: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { getErrorKind } from '@/domain/apiError';
+import { isMissingResource } from '@/domain/apiError';
 import { useFeatureDetail } from '@/hooks/map/useFeatureDetail';
 
 import { RowsSkeleton } from '../RowsSkeleton';
@@ -21,7 +21,7 @@ export function MissingDetail({ featureId, ...props }: MissingDetailProps): Reac
 
   function renderHeading(): ReactNode {
     if (query.isLoading) return <RowsSkeleton rowCount={1} />;
-    if (query.isPaused || (query.isError && getErrorKind(query.error) !== 'notFound')) {
+    if (query.isPaused || (query.isError && !isMissingResource(query.error))) {
       return <DetailFailure query={query} />;
     }
     return (

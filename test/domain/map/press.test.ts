@@ -1,5 +1,6 @@
 import { buildPoint } from '@/domain/map/geometry';
-import { resolvePressedIds } from '@/domain/map/press';
+import { findPressedItems, resolvePressedIds } from '@/domain/map/press';
+import { buildFeature, buildStoryFeature } from '@/test/builders/map';
 
 test('a tap that hits two markers means the nearer one', async () => {
   const ids = await resolvePressedIds({
@@ -9,4 +10,14 @@ test('a tap that hits two markers means the nearer one', async () => {
   });
 
   expect(ids).toEqual(['near']);
+});
+
+test('a tap on a pin also means the marker at the same coordinate under it', () => {
+  const story = buildStoryFeature('1');
+  const chokepoint = buildFeature({ id: 'chokepoints:1', layerId: 'chokepoints' });
+  const distantQuake = buildFeature({}, [0, 0]);
+
+  const items = findPressedItems([story, chokepoint, distantQuake], ['verified_news:1']);
+
+  expect(items).toEqual([story, chokepoint]);
 });

@@ -5,10 +5,17 @@ import { GLYPHS } from '@/lib/map/glyphs';
 import { listSourceNames } from '@/lib/map/sources';
 import { buildFeature } from '@/test/builders/map';
 
-test('only layers that are never drawn as rings lack a glyph', () => {
+test('only layers whose icon is never drawn in a ring lack a glyph', () => {
   const layerIds = LAYER_IDS.filter((id) => !(LAYER_APPEARANCE[id].icon in GLYPHS));
 
-  expect(layerIds).toEqual(['verified_news', 'undersea_cables', 'pipelines']);
+  expect(layerIds).toEqual([
+    'verified_news',
+    'conflict_zones',
+    'intelligence_hotspots',
+    'us_incidents',
+    'undersea_cables',
+    'pipelines',
+  ]);
 });
 
 test('a storm with a track is drawn as a line and a marker', () => {

@@ -1,0 +1,152 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { PALETTES } from '@/lib/theme';
+
+import { freezeAircraft, pollAircraft } from './support/layers';
+import {
+  getCamera,
+  listDrawnPoints,
+  moveCamera,
+  tapCentralPoint,
+  waitForMapIdle,
+} from './support/map';
+import { ingestNews } from './support/news';
+import { grantPremium } from './support/premium';
+import { expect, test } from './support/test';
+
+test('acceptance 2: buying weekly from a locked layer unlocks it on the map', async ({
+  page,
+  backend,
+}) => {
+  await backend.pollSources('wikidata-sites');
+  await page.goto('/map');
+  await page.getByRole('button', { name: 'Layers' }).click();
+
+  await page.getByRole('switch', { name: 'Nuclear sites, needs Premium' }).click();
+  await expect(page.getByRole('heading', { name: 'Tripoint Premium' })).toBeVisible();
+  await page.getByRole('button', { name: /^Subscribe for/ }).click();
+
+  await expect(page.getByRole('switch', { name: /^Nuclear sites/ })).toBeChecked();
+  await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
+  await expect.poll(() => listDrawnPoints(page, 'site-dot')).not.toHaveLength(0);
+});
+
+test('acceptance 3: three layers that were turned off are still off after a relaunch', async ({
+  page,
+}) => {
+  const names = [/^Conflict zones/, /^Earthquakes/, /^Wildfires/];
+  await page.goto('/map');
+  await page.getByRole('button', { name: 'Layers' }).click();
+  for (const name of names) await page.getByRole('switch', { name, checked: true }).click();
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Layers' }).click();
+
+  await expect(page.getByText('3 of 17 on')).toBeVisible();
+  for (const name of names) await expect(page.getByRole('switch', { name })).not.toBeChecked();
+});
+
+test('acceptance 4: an aircraft at 35,000 ft is red, and gone after 6 minutes without an update', async ({
+  page,
+  backend,
+}) => {
+  async function findMarkerColor() {
+    const points = await listDrawnPoints(page, 'aircraft');
+    return points.find(({ properties }) => properties.altitudeLabel === '35,000 ft')?.properties
+      .color;
+  }
+  await pollAircraft(backend);
+  await freezeAircraft(backend);
+  await page.clock.install();
+  await page.goto('/map');
+  await expect.poll(findMarkerColor).toBe(PALETTES.dark.red);
+
+  await backend.setClock(addMinutes(new Date(), 6));
+  await page.clock.fastForward('06:00');
+
+  await expect.poll(findMarkerColor).toBeUndefined();
+});
+
+test('acceptance 9: with location denied, locate explains why and the map does not move', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await page.goto('/map');
+  await waitForMapIdle(page);
+  const expectedCamera = await getCamera(page);
+
+  await page.getByRole('button', { name: 'Show my location' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Location access is off' })).toBeInViewport();
+  expect(await getCamera(page)).toEqual(expectedCamera);
+});
+
+test('with location granted, locate centres the map on the device', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ longitude: -9.14, latitude: 38.72 });
+  await page.goto('/map');
+  await waitForMapIdle(page);
+
+  await page.getByRole('button', { name: 'Show my location' }).click();
+
+  await expect.poll(async () => (await getCamera(page)).center[0]).toBeCloseTo(-9.14);
+});
+
+test('aircraft refresh every 30 seconds, only while the map is visible', async ({ page }) => {
+  let requestCount = 0;
+  page.on('request', (request) => {
+    if (request.url().includes('/aircraft?')) requestCount += 1;
+  });
+  await page.clock.install();
+  await page.goto('/map');
+  await expect(page.getByText('Nothing reported here')).toBeVisible();
+  const refresh = page.waitForResponse(/\/aircraft\?/);
+  await page.clock.fastForward('00:30');
+  await refresh;
+  await page.getByRole('tab', { name: 'Feed' }).click();
+  await expect(page.getByText('No verified stories yet')).toBeVisible();
+  const expectedCount = requestCount;
+
+  const feedPoll = page.waitForResponse(/\/stories\?/);
+  await page.clock.fastForward('03:00');
+  await feedPoll;
+
+  expect(requestCount).toBe(expectedCount);
+});
+
+test('markers stay drawn and tappable after the style changes dark, light, dark', async ({
+  page,
+  backend,
+}) => {
+  await backend.pollSources('usgs-earthquakes');
+  await page.goto('/map');
+  await waitForMapIdle(page);
+  await page.getByRole('button', { name: 'Switch to the light style' }).click();
+  await page.getByRole('button', { name: 'Switch to the dark style' }).click();
+
+  await tapCentralPoint(page, 'marker-glyph');
+
+  await expect(page.getByText('Data: USGS')).toBeInViewport();
+});
+
+test('with reduced motion, tapping a marker opens its sheet', async ({ page, backend }) => {
+  await backend.pollSources('usgs-earthquakes');
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/map');
+
+  await tapCentralPoint(page, 'marker-ring');
+
+  await expect(page.getByRole('button', { name: 'Share' })).toBeInViewport({ ratio: 1 });
+});
+
+test('tapping stories that share a point lists them', async ({ page, backend }) => {
+  await ingestNews(backend);
+  await page.goto('/map');
+  await moveCamera(page, { center: [36.25, 50], zoom: 7 });
+
+  await tapCentralPoint(page, 'news-cluster');
+
+  await expect(page.getByRole('heading', { name: 'At this location' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /Kharkiv/ }).nth(1)).toBeInViewport();
+});

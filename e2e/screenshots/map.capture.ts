@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test';
+
+import { LAYER_IDS } from '@/domain/map/layers';
+import type { Coordinate } from '@/domain/map/mapView';
+
+import { SERVER_URLS } from '../support/environment';
+import { moveCamera, tapCentralPoint, waitForMapIdle } from '../support/map';
+import { grantPremium } from '../support/premium';
+import { test as base } from '../support/test';
+
+const test = base.extend<{ captureMap: (name: string) => Promise<void> }>({
+  captureMap: async ({ page, captureScreen }, provide) => {
+    await provide(async (name) => {
+      await waitForMapIdle(page);
+      await captureScreen(`map-${name}`);
+    });
+  },
+});
+
+// Without a GPU, each frame of the map is drawn in software.
+test.slow();
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function selectPoint(page: Page, styleLayerId: string, center: Coordinate, zoom: number) {
+  await moveCamera(page, { center, zoom });
+  await tapCentralPoint(page, styleLayerId);
+}
+
+test('Map, free', async ({ page, context, backend, t, captureMap }) => {
+  await backend.pollSources();
+  await context.grantPermissions([]);
+  await page.goto('/map');
+  await page.getByText(/Odesa/).first().waitFor();
+  await captureMap('free');
+
+  await pressButton(page, t('map:sheet.expand'));
+  await captureMap('list');
+  await page.getByText(/Odesa/).first().click();
+  await captureMap('story');
+
+  await pressButton(page, t('map:picker.title'));
+  await captureMap('layers');
+  await pressButton(page, t('common:actions.close'));
+  await pressButton(page, t('map:timeRange.label', { range: t('map:timeRange.options.24') }));
+  await captureMap('time-range');
+  await pressButton(page, t('common:actions.close'));
+  await pressButton(page, t('map:locate.label'));
+  await captureMap('location-denied');
+  await pressButton(page, t('common:actions.close'));
+
+  await moveCamera(page, { center: [-87.6, 41.9], zoom: 5.5 });
+  await captureMap('no-dispatch-feed');
+  await selectPoint(page, 'marker-ring', [-122.33, 47.6], 10);
+  await captureMap('incident');
+  await selectPoint(page, 'zone-anchor', [37.5, 48], 5);
+  await captureMap('locked-details');
+
+  await pressButton(page, t('common:actions.close'));
+  await context.setOffline(true);
+  await captureMap('offline');
+});
+
+test('Map, Premium with every layer', async ({ page, backend, t, captureMap }) => {
+  await backend.pollSources();
+  await grantPremium(page);
+  await page.addInitScript((activeLayers) => {
+    localStorage.mapSettings = JSON.stringify({ state: { activeLayers }, version: 0 });
+  }, LAYER_IDS);
+  await page.goto('/map');
+  await page.getByText(/Odesa/).first().waitFor();
+  await captureMap('premium');
+
+  await selectPoint(page, 'marker-ring', [26.6, 36.4], 5);
+  await captureMap('earthquake');
+  await selectPoint(page, 'aircraft', [32.5, 42.4], 4.6);
+  await captureMap('aircraft');
+  await selectPoint(page, 'marker-ring', [51.8, -19], 4);
+  await captureMap('storm');
+  await selectPoint(page, 'news-cluster', [36.25, 49.6], 6);
+  await captureMap('shared-location');
+
+  await pressButton(page, t('common:actions.close'));
+  await moveCamera(page, { center: [20, 15], zoom: 0.6 });
+  await captureMap('world');
+});
+
+test('Map, loading and failed', async ({ page, t, captureMap }) => {
+  const layersUrl = `${SERVER_URLS.apiUrl}/layers`;
+  await page.route(layersUrl, () => {});
+  await page.goto('/map');
+  await captureMap('loading');
+
+  await page.route(layersUrl, (route) => route.abort());
+  await page.getByRole('button', { name: t('common:actions.retry') }).waitFor();
+  await captureMap('failed');
+});

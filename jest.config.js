@@ -13,6 +13,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
+    // The entry that Metro uses. The worklets of the CommonJS build capture all of react-native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     // The React Native build of axios needs XMLHttpRequest, which Jest lacks.
     '^axios$': require.resolve('axios'),
   },

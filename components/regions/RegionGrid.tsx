@@ -15,7 +15,7 @@ import { applyOpacity, RADII, SPACING } from '@/lib/theme';
 export const REGION_IDS: RegionId[] = zRegionId.options;
 
 /** At the default text size, the longest word of any region's name fits this width. */
-const MIN_TILE_WIDTH = 104;
+const MIN_TILE_WIDTH = 110;
 
 interface RegionGridProps {
   selectedIds: RegionId[];
@@ -48,7 +48,7 @@ export function RegionGrid({ selectedIds, onToggle }: RegionGridProps): ReactNod
                 onToggle(regionId, !isSelected);
               }}
             >
-              <RegionThumbnail regionId={regionId} size={60} />
+              <RegionThumbnail regionId={regionId} size={56} />
               <AppText variant="captionStrong" align="center">
                 {t(`regions.${regionId}`)}
               </AppText>
@@ -72,8 +72,8 @@ const useStyles = makeStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 2,
-    paddingVertical: 10,
+    paddingHorizontal: 6,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
     borderWidth: 1.5,
     borderColor: colors.border,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,17 +27,21 @@ import { EarlierEditions } from './EarlierEditions';
 import { EditionLink } from './EditionLink';
 import { ShareBriefButton } from './ShareBriefButton';
 
+/** The scroll offset past which the navigation bar shows the title instead. */
+const TITLE_BOTTOM = 60;
+
 interface BriefContentProps {
   brief: BriefDetail;
   query: QueryStatus;
 }
 
 export function BriefContent({ brief, query }: BriefContentProps): ReactNode {
-  const { t } = useTranslation('briefs');
+  const { t } = useTranslation(['briefs', 'common']);
   const navigation = useNavigation();
   const refreshControl = usePullToRefresh(query.refetch);
   const sectionTexts = BRIEF_SECTIONS.map((name) => brief[name]);
   const translation = useTranslatableTexts(sectionTexts, GENERATED_TEXT_LANGUAGE);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
   const isWritten = brief.status === 'written';
 
   const openStory = useCallback(
@@ -58,8 +62,15 @@ export function BriefContent({ brief, query }: BriefContentProps): ReactNode {
 
   return (
     <>
-      <NavigationBar actions={isWritten && actions} />
-      <ScrollContent refreshControl={refreshControl}>
+      <NavigationBar
+        title={isTitleHidden ? t(`common:regions.${brief.regionId}`) : undefined}
+        actions={isWritten && actions}
+      />
+      <ScrollContent
+        refreshControl={refreshControl}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_BOTTOM)}
+      >
         <StaleBanner query={query} style={styles.banner} />
         <BriefHeader brief={brief} />
         {(!isWritten || brief.hasOutage) && (

@@ -7,7 +7,7 @@ import { FailedState } from '@/components/states/FailedState';
 import type { QueryStatus } from '@/components/states/QueryContent';
 import { MessageState } from '@/components/states/MessageState';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
-import { getErrorKind } from '@/domain/apiError';
+import { isMissingResource } from '@/domain/apiError';
 import { BRIEF_SECTIONS } from '@/domain/briefs';
 import { SPACING } from '@/lib/theme';
 
@@ -16,7 +16,7 @@ export function UnavailableBrief({ query }: { query: QueryStatus }): ReactNode {
   const { t } = useTranslation('briefs');
   const navigation = useNavigation();
 
-  if (['notFound', 'rejected'].includes(getErrorKind(query.error))) {
+  if (isMissingResource(query.error)) {
     return (
       <MessageState
         icon="text-box-remove-outline"

@@ -1,21 +1,23 @@
 import { makeStyles } from '@rneui/themed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { RegionId } from '@/adapters/api/generated';
 import { ModalSheet } from '@/components/layout/ModalSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { SwitchIndicator } from '@/screens/map/layerPicker/SwitchIndicator';
+import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Follow, FollowSettings } from '@/domain/follows';
 import { parseTimeOfDay } from '@/domain/timePicker';
 import { useFollows } from '@/hooks/briefs/useFollows';
 import { usePushPermission } from '@/hooks/notifications/usePushPermission';
-import { useColors } from '@/hooks/useColors';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsPremium } from '@/hooks/useIsPremium';
+import { playSelectionHaptic } from '@/lib/haptics';
 import { SPACING } from '@/lib/theme';
 
 interface DeliverySheetProps {
@@ -47,7 +49,6 @@ export function DeliverySheet({ regionId, isOpen, onClose }: DeliverySheetProps)
 function DeliverySettings({ follow }: { follow: Follow }): ReactNode {
   const { t } = useTranslation('briefs');
   const styles = useStyles();
-  const colors = useColors();
   const { TimePicker } = useServices();
   const { formatTime } = useFormatters();
   const { updateFollows } = useFollows();
@@ -55,24 +56,25 @@ function DeliverySettings({ follow }: { follow: Follow }): ReactNode {
   const isPremium = useIsPremium();
 
   function saveSettings(settings: FollowSettings): void {
+    playSelectionHaptic();
     updateFollows([follow.regionId], settings);
     if (settings.notificationsEnabled && isPremium) requestPermission();
   }
 
   return (
     <Card style={styles.card}>
-      <SettingRow
-        title={t('delivery.notify')}
-        hint={isPremium ? t('delivery.notifyHint') : t('delivery.premiumHint')}
+      <Touchable
+        role="switch"
+        aria-checked={follow.notificationsEnabled}
+        onPress={() => saveSettings({ notificationsEnabled: !follow.notificationsEnabled })}
       >
-        <Switch
-          aria-label={t('delivery.notify')}
-          value={follow.notificationsEnabled}
-          onValueChange={(notificationsEnabled) => saveSettings({ notificationsEnabled })}
-          trackColor={{ true: colors.accentFill, false: colors.borderStrong }}
-          thumbColor={colors.onFill}
-        />
-      </SettingRow>
+        <SettingRow
+          title={t('delivery.notify')}
+          hint={isPremium ? t('delivery.notifyHint') : t('delivery.premiumHint')}
+        >
+          <SwitchIndicator isOn={follow.notificationsEnabled} />
+        </SettingRow>
+      </Touchable>
       <View style={styles.divider} />
       <SettingRow title={t('delivery.time')} hint={t('delivery.timeHint')}>
         <TimePicker

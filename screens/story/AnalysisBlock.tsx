@@ -36,7 +36,8 @@ export function AnalysisBlock({ story }: { story: StoryDetail }): ReactNode {
       />
     );
   }
-  if (story.analysis === null) return <PendingAnalysis />;
+  // The server writes no analysis for a story that has expired.
+  if (story.analysis === null) return story.status !== 'expired' && <PendingAnalysis />;
   return <ReadyAnalysis story={story} markdown={story.analysis} />;
 }
 

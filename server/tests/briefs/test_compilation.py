@@ -87,6 +87,15 @@ async def test_no_trend_is_claimed_without_a_week_of_history(context):
     assert "previous week" not in (await compile_europe(context)).matters
 
 
+async def test_death_toll_is_the_highest_that_two_sources_support(context):
+    titles = ["Blast kills 12", "Blast kills 30", "Blast kills 300"]
+    await create_story(
+        context, published_at=MIDDAY, source_overrides=[{"title": title} for title in titles]
+    )
+
+    assert "at least 30 dead (Odesa, Ukraine)" in (await compile_europe(context)).matters
+
+
 async def test_nuclear_site_near_a_conflict_is_named(context):
     await create_feature(context, "nuclear_sites", "Coastal Plant")
 

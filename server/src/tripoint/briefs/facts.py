@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from tripoint.briefs.editions import Edition
+from tripoint.briefs.figures import Figure, extract_figures
 from tripoint.briefs.markdown import quote_text
 from tripoint.geography.regions import RegionId
 from tripoint.layers.schemas import FeatureProperties
@@ -25,6 +26,10 @@ class StoryFacts:
     @property
     def quoted_headline(self) -> str:
         return quote_text(self.story.headline)
+
+    @property
+    def figures(self) -> dict[str, list[Figure]]:
+        return extract_figures([source.title for source in self.sources])
 
 
 @dataclass(frozen=True)

@@ -20,8 +20,9 @@ NUMBER = (
 )
 VICTIMS = r"(?: (?:more|others?|people|children|men|women|[a-z]+(?:ers|ians|ants|ists|ents)))?"
 
+DEATH_TOLL = "death toll"
 MEASURE_PATTERNS = {
-    "death toll": [
+    DEATH_TOLL: [
         rf"\b(?:kills?|killing|killed|death toll (?:\w+ ){{0,3}}?(?:to|at|hits|reaches)) {NUMBER}",
         rf"{NUMBER}{VICTIMS}(?: feared| confirmed| found| shot)? (?:dead|killed|died?|deaths)\b",
     ],

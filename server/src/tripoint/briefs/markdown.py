@@ -6,7 +6,7 @@ from collections.abc import Iterable, Mapping, Sequence
 from babel.lists import format_list
 
 CITATION = re.compile(r"\[(\d{1,4})\]")
-MAX_CITATIONS_PER_CLAIM = 4
+MAX_CITATIONS_PER_CLAIM = 3
 MARKDOWN_CHARACTER = re.compile(r"[\\`*_<>~|#]")
 BRACKETS_TO_PARENTHESES = str.maketrans("[]", "()")
 

@@ -7,20 +7,20 @@ from itertools import chain, islice
 
 from tripoint.briefs.editions import BriefKind, Edition
 from tripoint.briefs.facts import RegionFacts, StoryFacts
-from tripoint.briefs.figures import are_figures_in_conflict, extract_figures
 from tripoint.briefs.markdown import escape_text, format_bullets
 from tripoint.briefs.surroundings import HAZARD_NAMES
 from tripoint.news.categories import Category
 
 MAX_OPEN_STORIES = 3
 MAX_HAZARDS = 2
+LATEST_FIGURE_COUNT = 5
 MIN_RECENT_SOURCE_COUNT = 2
 RECENT_HOUR_COUNTS = {BriefKind.DAILY: 6, BriefKind.WEEKLY: 24}
 
 UPCOMING_EVENT = re.compile(
     r"\b(?:ahead of|deadline|next (?:week|month)|tomorrow|sets? date"
     r"|braces? for|prepares? (?:for|to)"
-    r"|(?:set|due|expected|poised|scheduled|plans?|threatens?|vows?) to"
+    r"|(?:set|due|expected|poised|scheduled|plans|threatens?|vows?) to"
     r"|(?:to|will) (?:vote|meet|visit|resume|decide|rule))\b",
     re.IGNORECASE,
 )
@@ -54,12 +54,12 @@ def describe_open_story(item: StoryFacts, edition: Edition) -> str | None:
 
 
 def describe_conflicting_figures(item: StoryFacts) -> str | None:
-    for measure, figures in extract_figures([source.title for source in item.sources]).items():
-        if are_figures_in_conflict(figures):
-            values = [figure.value for figure in figures]
+    for measure, figures in item.figures.items():
+        values = {figure.value for figure in figures[-LATEST_FIGURE_COUNT:]}
+        if len(values) > 1:
             return (
-                f"**Figures differ:** reports of {item.quoted_headline} put the {measure} between"
-                f" {min(values):,.10g} and {max(values):,.10g} [{item.number}]."
+                f"**Figures differ:** the latest reports of {item.quoted_headline} put the"
+                f" {measure} between {min(values):,.10g} and {max(values):,.10g} [{item.number}]."
             )
     return None
 
@@ -79,7 +79,7 @@ def describe_growth(item: StoryFacts, edition: Edition) -> str | None:
     share = "all" if recent_count == len(item.sources) else f"{recent_count} of"
     return (
         f"**Still developing:** {item.quoted_headline} gained {share} its {len(item.sources)}"
-        f" sources in the final {hour_count} hours [{item.number}]."
+        f" sources in this edition’s last {hour_count} hours [{item.number}]."
     )
 
 

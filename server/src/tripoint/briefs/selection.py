@@ -1,5 +1,6 @@
 """Which stories an edition covers, and in which order."""
 
+import math
 from collections.abc import Iterable
 from datetime import datetime, timedelta
 
@@ -55,6 +56,7 @@ def rank_stories(stories: Iterable[Story], region_id: RegionId, edition: Edition
     def compute_score(story: Story) -> float:
         location_weight = 1 if is_located_in_region(story, region_id) else OUTSIDE_REGION_WEIGHT
         source_count = count_sources(story, edition.cutoff_at)
-        return source_count * CATEGORY_WEIGHTS[story.category] * location_weight
+        # The square root keeps a widely syndicated light story from outranking hard news.
+        return math.sqrt(source_count) * CATEGORY_WEIGHTS[story.category] * location_weight
 
     return sorted(stories, key=lambda story: (compute_score(story), story.first_seen), reverse=True)

@@ -4,18 +4,23 @@ import re
 from collections import Counter
 from collections.abc import Iterator
 from itertools import chain, islice
+from statistics import median_low
 
 from tripoint.briefs.editions import BriefKind
 from tripoint.briefs.facts import BASELINE_DURATION, RegionFacts
-from tripoint.briefs.markdown import escape_text, format_bullets, format_citations
+from tripoint.briefs.figures import DEATH_TOLL
+from tripoint.briefs.markdown import escape_text, format_bullets, format_citations, join_phrases
+from tripoint.briefs.selection import count_sources
 from tripoint.geography.countries import get_country
 from tripoint.geography.regions import get_region_id
 from tripoint.layers.chokepoints import CHOKEPOINTS
 from tripoint.news.categories import Category
 
 MIN_PATTERN_STORY_COUNT = 3
-MIN_TREND_RATIO = 1.5
+MIN_NOTABLE_RATIO = 1.5
 MIN_COUNTRY_SHARE = 0.3
+MIN_DEATH_TOLL = 5
+MAX_DEATH_TOLLS = 3
 
 CATEGORY_NAMES = {category: category.value for category in Category} | {
     Category.SCITECH: "science and technology"
@@ -25,6 +30,7 @@ CATEGORY_NAMES = {category: category.value for category in Category} | {
 def compile_significance(facts: RegionFacts) -> str:
     return format_bullets(
         chain(
+            describe_deaths(facts),
             describe_lead_coverage(facts),
             islice(describe_trends(facts), 2),
             describe_leading_country(facts),
@@ -34,19 +40,31 @@ def compile_significance(facts: RegionFacts) -> str:
     )
 
 
+def describe_deaths(facts: RegionFacts) -> Iterator[str]:
+    """Report a toll only if two independent headlines give that number or a higher one."""
+    tolls = []
+    for item in facts.top_stories:
+        values = sorted(figure.value for figure in item.figures.get(DEATH_TOLL, []))
+        if len(values) > 1 and values[-2] >= MIN_DEATH_TOLL and item.story.location_name:
+            location_name = escape_text(item.story.location_name)
+            tolls.append(f"{values[-2]:,.0f} dead ({location_name}) [{item.number}]")
+    if tolls:
+        yield f"**Human cost:** sources report at least {join_phrases(tolls[:MAX_DEATH_TOLLS])}."
+
+
 def describe_lead_coverage(facts: RegionFacts) -> Iterator[str]:
     lead = facts.top_stories[0]
     country_count = len({source.country_code for source in lead.sources})
-    if country_count > 1:
-        yield (
-            f"**International attention:** the lead story was reported by {len(lead.sources)}"
-            f" independent sources based in {country_count} countries [{lead.number}]."
-        )
-    else:
-        yield (
-            f"**Reported from one country:** all {len(lead.sources)} independent sources of the"
-            f" lead story are based in the same country [{lead.number}]."
-        )
+    origin = f"from {country_count} countries" if country_count > 1 else "from a single country"
+    typical_count = median_low(
+        count_sources(story, facts.edition.cutoff_at) for story in facts.stories
+    )
+    is_exceptional = len(lead.sources) >= typical_count * MIN_NOTABLE_RATIO
+    comparison = f"; the region’s typical story has {typical_count}" if is_exceptional else ""
+    yield (
+        f"**Reach:** the lead story has {len(lead.sources)} independent sources"
+        f" {origin}{comparison} [{lead.number}]."
+    )
 
 
 def describe_trends(facts: RegionFacts) -> Iterator[str]:
@@ -62,7 +80,7 @@ def describe_trends(facts: RegionFacts) -> Iterator[str]:
         baseline_count = facts.baseline.get(category, 0)
         expected_count = baseline_count * (facts.edition.duration / BASELINE_DURATION)
         lower, higher = sorted((story_count, expected_count))
-        if higher - lower < MIN_PATTERN_STORY_COUNT or higher < lower * MIN_TREND_RATIO:
+        if higher - lower < MIN_PATTERN_STORY_COUNT or higher < lower * MIN_NOTABLE_RATIO:
             continue
         comparison = (
             f"{round(expected_count, 1):g} a day over the previous week"

@@ -1,12 +1,13 @@
 """Turns due follows into one delivery per device, in the transaction that reschedules them."""
 
-from collections import defaultdict
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import col, insert, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlmodel import col, select, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.accounts.tables import User
@@ -15,18 +16,54 @@ from tripoint.briefs.editions import BriefKind, get_current_edition
 from tripoint.briefs.tables import Brief, BriefStatus
 from tripoint.geography.regions import RegionId
 from tripoint.notifications.schedule import compute_next_notification
-from tripoint.notifications.tables import Device, PushDelivery, RegionFollow
+from tripoint.notifications.tables import RegionFollow
 
 FOLLOW_BATCH_SIZE = 1000
 MAX_DELIVERY_DELAY = timedelta(hours=12)
 """A push that would be later than this is dropped, since the next one is nearer."""
 
+# A batch is passed as arrays, since a statement or a parameter per row is several times slower.
+SELECT_DUE_FOLLOWS = text("""
+    SELECT user_id, region_id, notify_local_time, timezone, next_notify_at
+    FROM region_follow
+    WHERE user_id = ANY(:user_ids) AND next_notify_at <= :due_limit
+    ORDER BY sort_index
+""")
+RESCHEDULE_FOLLOWS = text("""
+    UPDATE region_follow SET next_notify_at = due.next_notify_at
+    FROM unnest(
+        CAST(:user_ids AS uuid[]), CAST(:region_ids AS text[]), CAST(:times AS timestamptz[])
+    ) AS due (user_id, region_id, next_notify_at)
+    WHERE region_follow.user_id = due.user_id AND region_follow.region_id = due.region_id
+""")
+INSERT_DELIVERIES = text("""
+    INSERT INTO push_delivery (device_id, brief_ids, next_attempt_at, expires_at, attempt_count)
+    SELECT device.id, array_agg(due.brief_id ORDER BY due.ordinal), :now, :expires_at, 0
+    FROM unnest(CAST(:user_ids AS uuid[]), CAST(:brief_ids AS uuid[]))
+        WITH ORDINALITY AS due (user_id, brief_id, ordinal)
+    JOIN device USING (user_id)
+    JOIN entitlement USING (user_id)
+    WHERE (entitlement.expires_at IS NULL OR entitlement.expires_at > :now)
+        AND due.brief_id NOT IN (
+            SELECT unnest(brief_ids) FROM push_delivery WHERE device_id = device.id
+        )
+    GROUP BY device.id
+""")
+
+
+class DueFollow(NamedTuple):
+    user_id: UUID
+    region_id: str
+    notify_local_time: str
+    timezone: str
+    due_at: datetime
+
 
 @dataclass(frozen=True)
 class DailyBriefIndex:
-    briefs: Mapping[tuple[RegionId, datetime], Brief]
+    briefs: Mapping[tuple[str, datetime], Brief]
 
-    def find_brief(self, region_id: RegionId, time: datetime) -> Brief | None:
+    def find_brief(self, region_id: str, time: datetime) -> Brief | None:
         return self.briefs.get((region_id, get_current_edition(BriefKind.DAILY, time).cutoff_at))
 
     def get_due_limit(self, now: datetime) -> datetime:
@@ -43,17 +80,11 @@ async def enqueue_due_follows(session: AsyncSession, now: datetime) -> int:
     user_ids = await claim_due_users(session, due_limit)
     if not user_ids:
         return 0
-    oldest_due_at = now - MAX_DELIVERY_DELAY
-    brief_ids_by_user: dict[UUID, list[UUID]] = defaultdict(list)
-    for follow in await list_due_follows(session, user_ids, due_limit):
-        due_at = max(follow.next_notify_at or now, oldest_due_at)
-        brief = brief_index.find_brief(follow.region_id, due_at)
-        if brief and brief.status is BriefStatus.WRITTEN and due_at > oldest_due_at:
-            brief_ids_by_user[follow.user_id].append(brief.id)
-        follow.next_notify_at = compute_next_notification(
-            follow.notify_local_time, follow.timezone, due_at
-        )
-    await insert_deliveries(session, brief_ids_by_user, now)
+    connection = await session.connection()
+    parameters = {"user_ids": list(user_ids), "due_limit": due_limit}
+    follows = [DueFollow(*row) for row in await connection.execute(SELECT_DUE_FOLLOWS, parameters)]
+    await insert_deliveries(connection, follows, brief_index, now)
+    await reschedule_follows(connection, follows, now)
     return len(user_ids)
 
 
@@ -80,62 +111,40 @@ async def claim_due_users(session: AsyncSession, due_limit: datetime) -> set[UUI
     return set(await session.exec(statement))
 
 
-async def list_due_follows(
-    session: AsyncSession, user_ids: Collection[UUID], due_limit: datetime
-) -> Sequence[RegionFollow]:
-    statement = (
-        select(RegionFollow)
-        .where(
-            col(RegionFollow.user_id).in_(user_ids), col(RegionFollow.next_notify_at) <= due_limit
-        )
-        .order_by(col(RegionFollow.sort_index))
-    )
-    return (await session.exec(statement)).all()
-
-
 async def insert_deliveries(
-    session: AsyncSession, brief_ids_by_user: Mapping[UUID, Sequence[UUID]], now: datetime
+    connection: AsyncConnection,
+    follows: Sequence[DueFollow],
+    brief_index: DailyBriefIndex,
+    now: datetime,
 ) -> None:
-    user_ids_by_device = await list_premium_devices(session, brief_ids_by_user.keys(), now)
-    enqueued_pairs = await list_enqueued_briefs(session, user_ids_by_device.keys())
-    rows = []
-    for device_id, user_id in user_ids_by_device.items():
-        brief_ids = [
-            brief_id
-            for brief_id in brief_ids_by_user[user_id]
-            if (device_id, brief_id) not in enqueued_pairs
-        ]
-        if brief_ids:
-            rows.append({"device_id": device_id, "brief_ids": brief_ids})
-    if rows:
-        statement = insert(PushDelivery).values(
-            next_attempt_at=now, expires_at=now + MAX_DELIVERY_DELAY
-        )
-        await session.exec(statement, params=rows)
-
-
-async def list_premium_devices(
-    session: AsyncSession, user_ids: Collection[UUID], now: datetime
-) -> dict[UUID, UUID]:
-    """Return the user id of each device, for those of `user_ids` who have Premium at `now`."""
-    rows = await session.exec(
-        select(Device.id, Device.user_id)
-        .join(Entitlement, col(Entitlement.user_id) == Device.user_id)
-        .where(
-            col(Device.user_id).in_(user_ids),
-            col(Entitlement.expires_at).is_(None) | (col(Entitlement.expires_at) > now),
-        )
+    """Enqueue, for each device of a Premium user, the written briefs that it was not sent yet."""
+    user_ids = []
+    brief_ids = []
+    for follow in follows:
+        brief = brief_index.find_brief(follow.region_id, follow.due_at)
+        is_timely = follow.due_at > now - MAX_DELIVERY_DELAY
+        if is_timely and brief and brief.status is BriefStatus.WRITTEN:
+            user_ids.append(follow.user_id)
+            brief_ids.append(brief.id)
+    expires_at = now + MAX_DELIVERY_DELAY
+    await connection.execute(
+        INSERT_DELIVERIES,
+        {"user_ids": user_ids, "brief_ids": brief_ids, "now": now, "expires_at": expires_at},
     )
-    return dict(rows.all())
 
 
-async def list_enqueued_briefs(
-    session: AsyncSession, device_ids: Collection[UUID]
-) -> set[tuple[UUID, UUID]]:
-    """Return each (device id, brief id) that already has a delivery."""
-    rows = await session.exec(
-        select(PushDelivery.device_id, PushDelivery.brief_ids).where(
-            col(PushDelivery.device_id).in_(device_ids)
+async def reschedule_follows(
+    connection: AsyncConnection, follows: Sequence[DueFollow], now: datetime
+) -> None:
+    """After downtime, a follow becomes due again at once if a recent occurrence was missed too."""
+    times = [
+        compute_next_notification(
+            follow.notify_local_time, follow.timezone, max(follow.due_at, now - MAX_DELIVERY_DELAY)
         )
+        for follow in follows
+    ]
+    user_ids = [follow.user_id for follow in follows]
+    region_ids = [follow.region_id for follow in follows]
+    await connection.execute(
+        RESCHEDULE_FOLLOWS, {"user_ids": user_ids, "region_ids": region_ids, "times": times}
     )
-    return {(device_id, brief_id) for device_id, brief_ids in rows for brief_id in brief_ids}

@@ -19,11 +19,13 @@ from tripoint.layers.records import group_items
 from tripoint.news.tables import StorySource
 
 ATTRIBUTION_WORDS = frozenset(
-    {"say", "says", "said", "claims", "reportedly", "alleged", "allegedly", "according"}
+    {"say", "says", "said", "claim", "claims", "reportedly", "alleged", "allegedly", "according"}
 )
 MIN_CONTENT_WORD_LENGTH = 4
 MIN_UNIQUE_WORD_COUNT = 2
 MAX_ANGLES = 2
+MAX_FIGURE_VERSIONS = 3
+MIN_ATTRIBUTED_SHARE = 0.25
 
 
 def compile_analysis(headline: str, sources: Sequence[StorySource]) -> dict[str, str]:
@@ -34,7 +36,7 @@ def compile_analysis(headline: str, sources: Sequence[StorySource]) -> dict[str,
         chain(
             describe_conflicting_figures(figures),
             describe_attribution(sources),
-            islice(describe_unique_angles(sources), MAX_ANGLES),
+            islice(describe_unique_angles(headline, sources), MAX_ANGLES),
             describe_state_ownership(sources),
         )
     )
@@ -55,7 +57,7 @@ def describe_consensus(headline: str, sources: Sequence[StorySource]) -> str:
         sources[-1].published_at - sources[0].published_at, granularity="minute", locale="en"
     )
     return (
-        f"{len(sources)} independent sources reported the same event over about {duration}:"
+        f"{len(sources)} independent sources carried this story over about {duration}:"
         f" {quote_text(headline)} {format_citations(range(1, len(sources) + 1))}."
     )
 
@@ -72,26 +74,28 @@ def describe_shared_figures(figures_by_measure: dict[str, list[Figure]]) -> Iter
 def describe_conflicting_figures(figures_by_measure: dict[str, list[Figure]]) -> Iterator[str]:
     for measure, figures in figures_by_measure.items():
         if are_figures_in_conflict(figures):
+            groups = group_items(reversed(figures), lambda figure: figure.value).values()
             versions = [
-                f"{quote_text(group[0].phrase)} {cite_figures(group)}"
-                for group in group_items(figures, lambda figure: figure.value).values()
+                f"{quote_text(group[0].phrase)} {cite_figures(group[:1])}"
+                for group in islice(groups, MAX_FIGURE_VERSIONS)
             ]
-            yield f"The {measure} varies. In order of publication: {join_phrases(versions)}."
+            yield f"The {measure} varies. Latest first: {join_phrases(versions)}."
 
 
 def describe_attribution(sources: Sequence[StorySource]) -> Iterator[str]:
-    numbers = group_items(
-        range(1, len(sources) + 1),
-        lambda number: not ATTRIBUTION_WORDS.isdisjoint(split_words(sources[number - 1].title)),
-    )
-    if len(numbers) > 1:
+    numbers = [
+        number
+        for number, source in enumerate(sources, start=1)
+        if not ATTRIBUTION_WORDS.isdisjoint(split_words(source.title))
+    ]
+    if len(sources) * MIN_ATTRIBUTED_SHARE <= len(numbers) < len(sources):
         yield (
-            f"It is worded as a claim or statement in {len(numbers[True])} of {len(sources)}"
-            f" headlines {format_citations(numbers[True])}."
+            f"It is worded as a claim or statement in {len(numbers)} of {len(sources)}"
+            f" headlines {format_citations(numbers)}."
         )
 
 
-def describe_unique_angles(sources: Sequence[StorySource]) -> Iterator[str]:
+def describe_unique_angles(headline: str, sources: Sequence[StorySource]) -> Iterator[str]:
     """Quote the headlines that have the most words of their own."""
     word_sets = [
         {word for word in split_words(source.title) if len(word) >= MIN_CONTENT_WORD_LENGTH}
@@ -105,7 +109,7 @@ def describe_unique_angles(sources: Sequence[StorySource]) -> Iterator[str]:
         }
     )
     for index, unique_count in unique_counts.most_common():
-        if unique_count >= MIN_UNIQUE_WORD_COUNT:
+        if unique_count >= MIN_UNIQUE_WORD_COUNT and sources[index].title != headline:
             outlet = escape_text(sources[index].outlet)
             yield f"{outlet} leads with {quote_text(sources[index].title)} [{index + 1}]."
 

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SettingsRow } from '@/components/settings/SettingsRow';
+import { joinDetails } from '@/lib/formatters';
+
+import { PUBLIC_DOMAIN } from './credits';
+
+interface CreditRowProps {
+  name: string;
+  url: string;
+  license?: string;
+  /** What the app takes from this source. */
+  description: string;
+}
+
+export function CreditRow({ name, url, license, description }: CreditRowProps): ReactNode {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const licenseName = license === PUBLIC_DOMAIN ? t('sources.publicDomain') : license;
+  return (
+    <SettingsRow
+      role="link"
+      title={name}
+      description={joinDetails([description, licenseName])}
+      onPress={() => navigation.navigate('Browser', { url, title: name })}
+    />
+  );
+}

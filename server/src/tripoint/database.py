@@ -6,7 +6,7 @@ from enum import StrEnum
 from typing import Any
 
 from sqlalchemy import URL, Column, Enum, func, make_url
-from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -33,17 +33,23 @@ async def acquire_transaction_lock(session: AsyncSession, name: str) -> None:
     await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
+def create_engine(database_url: str, *, pool_size: int, max_overflow: int) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url),
+        pool_size=pool_size,
+        max_overflow=max_overflow,
+        pool_pre_ping=True,
+        # Parameters include email addresses and tokens, which must stay out of logs.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    )
+
+
 class Database:
     def __init__(self, database_url: str) -> None:
-        self.engine = create_async_engine(
-            build_driver_url(database_url),
-            pool_size=10,
-            max_overflow=10,
-            pool_pre_ping=True,
-            # Parameters include email addresses and tokens, which must stay out of logs.
-            hide_parameters=True,
-            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
-        )
+        self.engine = create_engine(database_url, pool_size=10, max_overflow=5)
+        # Job locks have their own pool, or jobs holding them could starve their own queries.
+        self._lock_engine = create_engine(database_url, pool_size=4, max_overflow=8)
         self._session_factory = async_sessionmaker(
             self.engine, class_=AsyncSession, expire_on_commit=False
         )
@@ -54,9 +60,10 @@ class Database:
     @asynccontextmanager
     async def try_lock(self, name: str) -> AsyncIterator[bool]:
         """Yield whether the advisory lock `name` was free, holding it for the block if so."""
-        async with self.begin_transaction() as session:
+        async with self._lock_engine.begin() as connection:
             statement = select(func.pg_try_advisory_xact_lock(func.hashtextextended(name, 0)))
-            yield bool(await session.scalar(statement))
+            yield bool(await connection.scalar(statement))
 
     async def close(self) -> None:
         await self.engine.dispose()
+        await self._lock_engine.dispose()

@@ -4,7 +4,6 @@ import { useLiveUpdates } from '@/hooks/app/useLiveUpdates';
 import { useSystemAppearance } from '@/hooks/app/useSystemAppearance';
 import { useEntitlementSync } from '@/hooks/billing/useEntitlementSync';
 import { useNotificationSync } from '@/hooks/notifications/useNotificationSync';
-import { useTranslationSync } from '@/hooks/translation/useTranslationSync';
 
 /** Runs the app-wide effects in a component of their own, so that they re-render no screen. */
 export function AppEffects(): null {
@@ -14,6 +13,5 @@ export function AppEffects(): null {
   useAccountSync();
   useEntitlementSync();
   useNotificationSync();
-  useTranslationSync();
   return null;
 }

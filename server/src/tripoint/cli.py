@@ -12,7 +12,7 @@ from sqlalchemy.exc import OperationalError
 
 from tripoint.app import create_app, serve_app
 from tripoint.context import Context, open_context
-from tripoint.ingestion.catalogue import FILE_PARSERS, IMPORTABLE_SOURCES
+from tripoint.ingestion.catalogue import FILE_PARSERS, IMPORTABLE_SOURCES, find_unknown_source_ids
 from tripoint.ingestion.parsing import ParseError, ParseResult
 from tripoint.ingestion.polling import import_records
 from tripoint.ingestion.report import build_source_report
@@ -102,13 +102,16 @@ def parse_file(source_id: str, file: Path) -> ParseResult[Any]:
 
 def load_settings() -> Settings:
     try:
-        return Settings()
+        settings = Settings()
     except ValidationError as error:
         issues = (
             f"{'_'.join(map(str, issue['loc'])).upper()}: {issue['msg']}"
             for issue in error.errors()
         )
         exit_with_error(f"invalid settings: {'; '.join(issues)}")
+    if unknown_ids := ", ".join(sorted(find_unknown_source_ids(settings))):
+        exit_with_error(f"DISABLED_SOURCES or SOURCE_URLS has unknown source ids: {unknown_ids}")
+    return settings
 
 
 def run_with_context(action: Callable[[Context], Awaitable[ResultT]]) -> ResultT:

@@ -30,6 +30,11 @@ def list_all_sources(settings: Settings) -> list[Source[Any]]:
     return [*IMPORTABLE_SOURCES.values(), *news_sources.build_sources(settings)]
 
 
+def find_unknown_source_ids(settings: Settings) -> set[str]:
+    known_ids = {source.id for source in list_all_sources(settings)}
+    return {*settings.disabled_sources, *settings.source_urls} - known_ids
+
+
 def build_enabled_sources(context: Context) -> list[Source[Any]]:
     settings = context.settings
     return [

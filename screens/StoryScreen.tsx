@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getErrorKind } from '@/domain/apiError';
+import { isMissingResource } from '@/domain/apiError';
 import { canOpenStory } from '@/domain/quota';
 import { useStory } from '@/hooks/news/useStory';
 import { useUsage } from '@/hooks/news/useUsage';
@@ -18,8 +18,7 @@ export function StoryScreen({ route }: RootScreenProps<'Story'>): ReactNode {
   const query = useStory(storyId);
   const isPremium = useIsPremium();
   const usage = useUsage();
-  // The API rejects a malformed id, which a truncated link can contain.
-  const isNotFound = ['notFound', 'rejected'].includes(getErrorKind(query.error));
+  const isNotFound = isMissingResource(query.error);
   // A story that the server has withdrawn must not be shown from the cache.
   const story = isNotFound ? undefined : query.data;
 

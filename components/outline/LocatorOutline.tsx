@@ -8,7 +8,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { FONTS, SPACING } from '@/lib/theme';
 
 import { layOutCountryLabels } from './countryLabels';
-import { type Point, projectLocator } from './locatorGeometry';
+import { projectLocator } from './locatorGeometry';
+import type { Point } from './projectGeometry';
 import { getPinBox, SourcePin } from './SourcePin';
 import type { Size } from './useLayoutSize';
 

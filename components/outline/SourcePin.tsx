@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { applyOpacity, FONTS, RADII } from '@/lib/theme';
 
 import type { Box } from './countryLabels';
-import type { Point } from './locatorGeometry';
+import type { Point } from './projectGeometry';
 
 const PIN_SIZE = 32;
 const HALO_SIZE = 44;

@@ -1,6 +1,7 @@
 import { polygonArea, polygonCentroid, polygonContains } from 'd3-polygon';
 
-import type { CountryRing, Point } from './locatorGeometry';
+import type { CountryRing } from './locatorGeometry';
+import type { Point } from './projectGeometry';
 
 export interface Box {
   left: number;
@@ -9,9 +10,17 @@ export interface Box {
   height: number;
 }
 
-export interface CountryLabel {
+interface CountryLabel {
   name: string;
   box: Box;
+}
+
+interface VisibleCountry {
+  countryCode: string;
+  polygons: Point[][];
+  area: number;
+  /** The centroid of the largest polygon. */
+  center: Point;
 }
 
 interface LabelConstraints {
@@ -27,7 +36,11 @@ const LABEL_HEIGHT = 16;
 /** An upper estimate for a spaced capital, since text cannot be measured before it is drawn. */
 const CHARACTER_WIDTH = 8.5;
 
+/** A country with less visible area than this multiple of its label's is not searched. */
+const MIN_AREA_RATIO = 2;
+
 const CANDIDATE_SPACING = 10;
+const MAX_CANDIDATE_COUNT = 60;
 
 /** Names the largest countries in view, where the name fits inside the country and clears the pin. */
 export function layOutCountryLabels(
@@ -35,23 +48,41 @@ export function layOutCountryLabels(
   { bounds, pinBox, formatCountry }: LabelConstraints,
 ): CountryLabel[] {
   const labels: CountryLabel[] = [];
-  const sortedRings = [...rings].sort((first, second) => getArea(second) - getArea(first));
-  for (const ring of sortedRings) {
+  for (const { countryCode, polygons, area, center } of groupByCountry(rings)) {
     if (labels.length === MAX_LABEL_COUNT) break;
-    const name = ring.countryCode && formatCountry(ring.countryCode);
-    if (!name || labels.some((label) => label.name === name)) continue;
+    const name = formatCountry(countryCode);
     const width = name.length * CHARACTER_WIDTH;
-    if (getArea(ring) < width * LABEL_HEIGHT) continue;
-    const box = listCandidateBoxes(width, bounds, polygonCentroid(ring.points)).find(
-      (candidate) => !hasOverlap(candidate, pinBox) && isInsideRing(candidate, ring),
+    if (area < MIN_AREA_RATIO * width * LABEL_HEIGHT) continue;
+    const box = listCandidateBoxes(width, bounds, center).find(
+      (candidate) => !hasOverlap(candidate, pinBox) && isInsidePolygons(candidate, polygons),
     );
     if (box) labels.push({ name, box });
   }
   return labels;
 }
 
-function getArea(ring: CountryRing): number {
-  return Math.abs(polygonArea(ring.points));
+/** Returns the largest country first. */
+function groupByCountry(rings: CountryRing[]): VisibleCountry[] {
+  const countries = new Map<string, VisibleCountry>();
+  const measuredRings = rings.map((ring) => ({
+    ...ring,
+    area: Math.abs(polygonArea(ring.points)),
+  }));
+  for (const { countryCode, points, area } of measuredRings.sort(compareByDescendingArea)) {
+    if (!countryCode) continue;
+    const country = countries.get(countryCode);
+    countries.set(countryCode, {
+      countryCode,
+      polygons: [...(country?.polygons ?? []), points],
+      area: (country?.area ?? 0) + area,
+      center: country?.center ?? polygonCentroid(points),
+    });
+  }
+  return [...countries.values()].sort(compareByDescendingArea);
+}
+
+function compareByDescendingArea(first: { area: number }, second: { area: number }): number {
+  return second.area - first.area;
 }
 
 /** Lists the grid positions inside `bounds`, nearest to the target first. */
@@ -65,7 +96,10 @@ function listCandidateBoxes(width: number, bounds: Box, [targetX, targetY]: Poin
       candidates.push({ distance, box: { left, top, width, height: LABEL_HEIGHT } });
     }
   }
-  return candidates.sort((first, second) => first.distance - second.distance).map(({ box }) => box);
+  return candidates
+    .sort((first, second) => first.distance - second.distance)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ box }) => box);
 }
 
 function hasOverlap(first: Box, second: Box): boolean {
@@ -77,8 +111,10 @@ function hasOverlap(first: Box, second: Box): boolean {
   );
 }
 
-function isInsideRing({ left, top, width, height }: Box, { points }: CountryRing): boolean {
+function isInsidePolygons({ left, top, width, height }: Box, polygons: Point[][]): boolean {
+  const isInside = (point: Point): boolean =>
+    polygons.some((polygon) => polygonContains(polygon, point));
   return [left, left + width / 2, left + width].every(
-    (x) => polygonContains(points, [x, top]) && polygonContains(points, [x, top + height]),
+    (x) => isInside([x, top]) && isInside([x, top + height]),
   );
 }

@@ -1,28 +1,27 @@
 import { decode } from '@googlemaps/polyline-codec';
-import { geoDistance, geoMercator, type GeoProjection, geoStream } from 'd3-geo';
-import type { LineString, Polygon } from 'geojson';
+import { geoMercator, type GeoProjection } from 'd3-geo';
 
-import locatorShapes from '@/assets/geography/locator.json';
+import locatorTiles from '@/assets/geography/locatorTiles.json';
 
-/** A line or ring with its bounding circle, so that only shapes in view are decoded. */
-export interface EncodedShape {
-  longitude: number;
-  latitude: number;
-  /** In radians. */
-  radius: number;
-  /** Longitude and latitude pairs in the encoded polyline format. */
-  polyline: string;
+import { type Point, projectGeometry } from './projectGeometry';
+
+/** Unclosed rings and lines are longitude and latitude pairs in the encoded polyline format. */
+export interface LocatorTile {
+  west: number;
+  south: number;
+  land: { countryCode: string | null; polyline: string }[];
+  borders: string[];
 }
 
-export interface LocatorShapes {
+/** The world in square tiles, so that only the outlines in view are decoded and projected. */
+export interface LocatorTileSet {
   precision: number;
-  land: (EncodedShape & { countryCode: string | null })[];
-  borders: EncodedShape[];
+  /** In degrees. */
+  tileSize: number;
+  tiles: LocatorTile[];
 }
 
-export type Point = [x: number, y: number];
-
-export interface LocatorViewport {
+interface LocatorViewport {
   longitude: number;
   latitude: number;
   /** Where `longitude` and `latitude` are drawn. */
@@ -44,39 +43,36 @@ interface LocatorGeometry {
   borderPath: string;
 }
 
-const SHAPES: LocatorShapes = locatorShapes;
+const TILE_SET: LocatorTileSet = locatorTiles;
 
 /** Projects the land and borders around a position, clipped to the viewport. */
 export function projectLocator(viewport: LocatorViewport): LocatorGeometry {
   const projection = createProjection(viewport);
-  const rings = SHAPES.land
-    .filter((shape) => isNearViewport(shape, viewport))
-    .flatMap(({ countryCode, polyline }) =>
-      projectGeometry(
-        { type: 'Polygon', coordinates: [decode(polyline, SHAPES.precision)] },
-        projection,
-      ).map((points) => ({ countryCode, points })),
-    );
-  const borders = SHAPES.borders
-    .filter((shape) => isNearViewport(shape, viewport))
-    .flatMap(({ polyline }) =>
-      projectGeometry(
-        { type: 'LineString', coordinates: decode(polyline, SHAPES.precision) },
-        projection,
-      ),
-    );
+  const tiles = listVisibleTiles(viewport, projection);
+  const rings = tiles
+    .flatMap((tile) => tile.land)
+    .flatMap(({ countryCode, polyline }) => {
+      const positions = decodePositions(polyline);
+      const coordinates = [[...positions, positions[0]!]];
+      const clippedRings = projectGeometry({ type: 'Polygon', coordinates }, projection);
+      return clippedRings.map((points) => ({ countryCode, points }));
+    });
+  const borders = tiles.flatMap((tile) => tile.borders).map(decodePositions);
   return {
     rings,
     landPath: formatPath(rings.map((ring) => ring.points)),
-    borderPath: formatPath(borders),
+    borderPath: formatPath(
+      projectGeometry({ type: 'MultiLineString', coordinates: borders }, projection),
+    ),
   };
 }
 
 function createProjection(viewport: LocatorViewport): GeoProjection {
   return (
     geoMercator()
-      // Rotating, unlike centring, keeps both sides of the antimeridian together.
+      // Rotating moves the projection's seam to the far side, so no spherical clipping is needed.
       .rotate([-viewport.longitude, 0])
+      .preclip((stream) => stream)
       .center([0, viewport.latitude])
       .scale(viewport.scale)
       .translate(viewport.pinPoint)
@@ -88,28 +84,25 @@ function createProjection(viewport: LocatorViewport): GeoProjection {
   );
 }
 
-function isNearViewport(shape: EncodedShape, viewport: LocatorViewport): boolean {
-  const viewportRadius = Math.hypot(viewport.width / 2, viewport.height) / viewport.scale;
-  const distance = geoDistance(
-    [shape.longitude, shape.latitude],
-    [viewport.longitude, viewport.latitude],
+function listVisibleTiles(viewport: LocatorViewport, projection: GeoProjection): LocatorTile[] {
+  const { tiles, tileSize } = TILE_SET;
+  const [west, north] = projection.invert!([0, 0])!;
+  const [east, south] = projection.invert!([viewport.width, viewport.height])!;
+  const longitudeSpan = getEastwardDegrees(west, east);
+  return tiles.filter(
+    (tile) =>
+      tile.south < north &&
+      tile.south + tileSize > south &&
+      getEastwardDegrees(tile.west, east) < longitudeSpan + tileSize,
   );
-  return distance <= shape.radius + viewportRadius;
 }
 
-function projectGeometry(geometry: Polygon | LineString, projection: GeoProjection): Point[][] {
-  const lines: Point[][] = [];
-  geoStream(
-    geometry,
-    projection.stream({
-      lineStart: () => lines.push([]),
-      point: (x, y) => lines.at(-1)?.push([x, y]),
-      lineEnd() {},
-      polygonStart() {},
-      polygonEnd() {},
-    }),
-  );
-  return lines;
+function getEastwardDegrees(startLongitude: number, endLongitude: number): number {
+  return (endLongitude - startLongitude + 360) % 360;
+}
+
+function decodePositions(polyline: string): Point[] {
+  return decode(polyline, TILE_SET.precision);
 }
 
 function formatPath(lines: Point[][]): string {

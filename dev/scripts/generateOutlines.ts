@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 
 import { readAtlas } from './outlines/atlas';
 import { buildDottedWorld, buildGlobe, buildRegionThumbnails } from './outlines/illustrations';
-import { buildLocatorShapes } from './outlines/locatorShapes';
+import { buildLocatorTiles } from './outlines/locatorTiles';
 
 function writeAsset(name: string, content: object): void {
   writeFileSync(`assets/geography/${name}.json`, `${JSON.stringify(content)}\n`);
@@ -11,7 +11,7 @@ function writeAsset(name: string, content: object): void {
 
 const coarseAtlas = readAtlas('110m');
 
-writeAsset('locator', buildLocatorShapes());
+writeAsset('locatorTiles', buildLocatorTiles());
 writeAsset('regions', buildRegionThumbnails(coarseAtlas));
 writeAsset('globe', buildGlobe(coarseAtlas));
 writeAsset('dottedWorld', buildDottedWorld(coarseAtlas));

@@ -30,6 +30,7 @@ interface FeedListProps {
 export function FeedList({ category, query, latestStories }: FeedListProps): ReactNode {
   const { t } = useTranslation('news');
   const listRef = useRef<FlashListRef<StorySummary>>(null);
+  const revealedStoryId = useRef<string>(undefined);
   const animated = !useReducedMotion();
   const [isAtTop, setIsAtTop] = useState(true);
   const { stories, newStoryCount } = useStableOrder(latestStories, isAtTop);
@@ -42,16 +43,20 @@ export function FeedList({ category, query, latestStories }: FeedListProps): Rea
     listRef.current?.scrollToTop({ animated });
   }
 
+  /** Scrolls once per story, since the wall is laid out again whenever its row is recycled. */
+  function revealQuotaWall(index: number): void {
+    if (revealedStoryId.current === blockedStoryId) return;
+    revealedStoryId.current = blockedStoryId;
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
+  }
+
   function renderStory({ item: story, index }: ListRenderItemInfo<StorySummary>): ReactElement {
     const Row = index === 0 ? LeadStory : StoryRow;
     return (
       <>
         <Row story={story} onPress={openStory} />
         {story.id === blockedStoryId && (
-          <View
-            onLayout={() => listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated })}
-            style={styles.wall}
-          >
+          <View onLayout={() => revealQuotaWall(index)} style={styles.wall}>
             <QuotaWall onUnlock={(featureName) => unlockStory(story.id, featureName)} />
           </View>
         )}

@@ -33,9 +33,14 @@ function getPreviewProps(headline: string) {
   return within(getRow(headline)).UNSAFE_getByType(StoryPreview).props;
 }
 
-function scrollDown() {
+async function loadNextPage(expectedHeadline: string) {
+  fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
+  await screen.findByText(expectedHeadline);
+}
+
+function scrollToOffset(y: number) {
   fireEvent(screen.UNSAFE_getByType(FlashList), 'scroll', {
-    nativeEvent: { contentOffset: { y: 300 } },
+    nativeEvent: { contentOffset: { y } },
   });
 }
 
@@ -85,6 +90,25 @@ describe('content', () => {
     fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
 
     expect(await screen.findByText(budget.headline)).toBeOnTheScreen();
+  });
+
+  test('returning to the top keeps only the first two pages', async () => {
+    const pages = [[lead, tanker], [budget], [breaking]];
+    api.setHandler('GET /stories', ({ query }) => {
+      const index = Number(query.get('cursor'));
+      const nextCursor = index + 1 < pages.length ? String(index + 1) : null;
+      return { body: buildStoryList(pages[index]!, { nextCursor }) };
+    });
+    await renderFeed();
+    scrollToOffset(300);
+    await loadNextPage(budget.headline);
+    await loadNextPage(breaking.headline);
+    api.setHandler('GET /stories', () => new Promise(() => {}));
+
+    scrollToOffset(0);
+
+    await waitFor(() => expect(screen.queryByText(breaking.headline)).not.toBeOnTheScreen());
+    expect(screen.getByText(budget.headline)).toBeOnTheScreen();
   });
 
   test('pulling refreshes the list', async () => {
@@ -152,7 +176,7 @@ describe('live updates', () => {
 
   test('further down, a new story is announced but not inserted', async () => {
     const { liveUpdates } = await renderFeed();
-    scrollDown();
+    scrollToOffset(300);
     serveStories(breaking, lead, budget, tanker);
 
     liveUpdates.emitTopics('stories');
@@ -163,7 +187,7 @@ describe('live updates', () => {
 
   test('tapping the announcement shows the new story', async () => {
     const { liveUpdates } = await renderFeed();
-    scrollDown();
+    scrollToOffset(300);
     serveStories(breaking, lead, budget, tanker);
     liveUpdates.emitTopics('stories');
 

@@ -1,7 +1,8 @@
-import { polygonContains } from 'd3-polygon';
+import { polygonArea, polygonContains } from 'd3-polygon';
 
 import { layOutCountryLabels } from '@/components/outline/countryLabels';
-import { type CountryRing, type Point, projectLocator } from '@/components/outline/locatorGeometry';
+import { type CountryRing, projectLocator } from '@/components/outline/locatorGeometry';
+import type { Point } from '@/components/outline/projectGeometry';
 
 const PIN_POINT: Point = [180, 64];
 const SIZE = { width: 360, height: 128 };
@@ -62,4 +63,35 @@ test('a country that is narrower than its name has no label', () => {
 
 test('a label that would overlap the pin is left out', () => {
   expect(layOutLabels([buildRing('AA', 130, 230)])).toEqual([]);
+});
+
+test.each([179.9, -179.9])(
+  'at longitude %d, land is drawn on both sides of the pin',
+  (longitude) => {
+    const { rings } = projectLocator({
+      latitude: 67.5,
+      longitude,
+      pinPoint: PIN_POINT,
+      scale: 1200,
+      ...SIZE,
+    });
+
+    const isLand = (x: number) => rings.some((ring) => polygonContains(ring.points, [x, 64]));
+
+    expect([140, 220].map(isLand)).toEqual([true, true]);
+  },
+);
+
+test('far inland, the tiles cover the whole view', () => {
+  const { rings } = projectLocator({
+    latitude: 60,
+    longitude: 100,
+    pinPoint: PIN_POINT,
+    scale: 1200,
+    ...SIZE,
+  });
+
+  const area = rings.reduce((sum, ring) => sum + Math.abs(polygonArea(ring.points)), 0);
+
+  expect(area).toBeCloseTo(SIZE.width * SIZE.height);
 });

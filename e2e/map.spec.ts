@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { PALETTES } from '@/lib/theme';
+import { PALETTES } from '@/lib/theme/colors';
 
 import { freezeAircraft, pollAircraft } from './support/layers';
 import {
@@ -11,7 +11,6 @@ import {
   waitForMapIdle,
 } from './support/map';
 import { ingestNews } from './support/news';
-import { grantPremium } from './support/premium';
 import { expect, test } from './support/test';
 
 test('acceptance 2: buying weekly from a locked layer unlocks it on the map', async ({
@@ -149,4 +148,21 @@ test('tapping stories that share a point lists them', async ({ page, backend }) 
 
   await expect(page.getByRole('heading', { name: 'At this location' })).toBeInViewport();
   await expect(page.getByRole('button', { name: /Kharkiv/ }).nth(1)).toBeInViewport();
+});
+
+test('dragging a sheet down returns to the list', async ({ page, backend }) => {
+  await backend.pollSources('usgs-earthquakes');
+  await page.goto('/map');
+  await page
+    .getByRole('button', { name: /Aegean Sea/ })
+    .first()
+    .click();
+  await expect(page.getByText('Data: USGS')).toBeInViewport();
+
+  await page.getByRole('heading', { name: /Aegean Sea/ }).hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 840, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('heading', { name: 'In view' })).toBeInViewport();
 });

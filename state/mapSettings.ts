@@ -22,7 +22,7 @@ export const useMapSettings = createPersistedStore<MapSettings>('mapSettings', {
     'military_aircraft',
   ],
   timeRangeHours: 24,
-  lastCamera: { center: [30, 43], zoom: 2.6 },
+  lastCamera: { center: [28.5, 42.5], zoom: 2.9 },
 });
 
 export function setLayerActive(layerId: LayerId, isActive: boolean): void {

@@ -9,6 +9,9 @@ export type TimeRangeHours = (typeof TIME_RANGES_HOURS)[number];
 
 export const SEVERITY_RANKS: Record<Severity, number> = { low: 0, medium: 1, high: 2, critical: 3 };
 
+/** The language of a feature's title, unless the feature names another. */
+export const SOURCE_LANGUAGE = 'en';
+
 const MOMENTARY_LAYER_IDS: LayerId[] = ['verified_news', 'earthquakes', 'us_incidents'];
 
 export function buildStoryFeatureId(storyId: string): string {
@@ -37,4 +40,10 @@ export function getAnchor({ geometry, properties }: MapFeature): Coordinate {
   if (geometry.type === 'Point') return geometry.coordinates;
   if (!properties.anchor) throw new Error(`${geometry.type} ${properties.id} has no anchor`);
   return properties.anchor;
+}
+
+/** Returns the id of the story or incident that the feature stands for. */
+export function getDetailRef({ properties }: MapFeature): string {
+  if (!properties.detailRef) throw new Error(`Feature ${properties.id} has no detailRef`);
+  return properties.detailRef;
 }

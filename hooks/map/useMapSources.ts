@@ -11,6 +11,7 @@ import {
   FEATURE_SOURCES,
   type FeatureSourceName,
   listSourceNames,
+  SELECTED_SHAPE_SOURCE,
   SELECTION_SOURCE,
   SITE_MARKER_MIN_ZOOM,
   type SourceDefinition,
@@ -37,16 +38,19 @@ export function useMapSources(content: MapContent): MapSource[] {
     () => aircraft.map((item) => ({ ...item, altitudeLabel: formatAltitude(item) })),
     [aircraft, formatAltitude],
   );
+  const selectedItems = selectedItem ? [selectedItem] : [];
   return [
     useFeatureSource('zones', features, hasSiteMarkers),
     useFeatureSource('lines', features, hasSiteMarkers),
+    useSource(SELECTED_SHAPE_SOURCE, selectedItems),
+    useFeatureSource('hotspots', features, hasSiteMarkers),
     useSource(TRACK_SOURCE, aircraft),
     useFeatureSource('siteDots', features, hasSiteMarkers),
     useSource(DEVICE_SOURCE, deviceCoordinate ? [deviceCoordinate] : []),
     useFeatureSource('markers', features, hasSiteMarkers),
     useSource(AIRCRAFT_SOURCE, labeledAircraft),
     useFeatureSource('news', features, hasSiteMarkers),
-    useSource(SELECTION_SOURCE, selectedItem ? [selectedItem] : []),
+    useSource(SELECTION_SOURCE, selectedItems),
   ];
 }
 

@@ -52,7 +52,7 @@ export function buildNewsPinLayers(id: string, colors: Palette): StyleLayer[] {
         'text-font': LABEL_FONT,
         'text-size': scaleByZoom(13.5),
         'text-allow-overlap': true,
-        'text-padding': 8,
+        'text-padding': 6,
       },
       paint: { 'text-color': colors.onFill },
     },

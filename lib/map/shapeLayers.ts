@@ -88,14 +88,16 @@ export function buildSiteDotLayers(): StyleLayer[] {
   ];
 }
 
-export function buildSelectedShapeLayer(): StyleLayer {
-  return {
-    id: 'selection-outline',
-    type: 'line',
-    filter: IS_SHAPE,
-    layout: { 'line-cap': 'round', 'line-join': 'round' },
-    paint: { 'line-color': FEATURE_COLOR, 'line-width': 3 },
-  };
+export function buildSelectedShapeLayers(): StyleLayer[] {
+  return [
+    {
+      id: 'selection-outline',
+      type: 'line',
+      filter: IS_SHAPE,
+      layout: { 'line-cap': 'round', 'line-join': 'round' },
+      paint: { 'line-color': FEATURE_COLOR, 'line-width': 2.5 },
+    },
+  ];
 }
 
 export function buildDeviceLayers(colors: Palette): StyleLayer[] {

@@ -19,7 +19,7 @@ import {
   buildDeviceLayers,
   buildHotspotLayers,
   buildLineLayers,
-  buildSelectedShapeLayer,
+  buildSelectedShapeLayers,
   buildSiteDotLayers,
   buildZoneLayers,
 } from './shapeLayers';
@@ -116,18 +116,18 @@ export const AIRCRAFT_SOURCE: SourceDefinition<LabeledAircraft> = {
 /** Draws the selected item again on top, so that it shows even while it is inside a cluster. */
 export const SELECTION_SOURCE: SourceDefinition<MapItem> = {
   id: 'selection',
-  convertItem: (item, colors) =>
-    isFeature(item)
-      ? listSourceNames(item, true).flatMap((name) =>
-          FEATURE_SOURCES[name].convertItem(item, colors),
-        )
-      : toAircraftPoint(item, colors),
+  convertItem: convertSelectedItem,
   buildLayers: (colors) => [
-    buildSelectedShapeLayer(),
     ...buildHaloLayers('selection'),
     ...buildRingLayers('selection', colors, SELECTED_MARKER_RADIUS),
     ...buildNewsPinLayers('selection', colors),
   ],
+};
+
+export const SELECTED_SHAPE_SOURCE: SourceDefinition<MapItem> = {
+  id: 'selected-shape',
+  convertItem: convertSelectedItem,
+  buildLayers: buildSelectedShapeLayers,
 };
 
 export const DEVICE_SOURCE: SourceDefinition<Coordinate> = {
@@ -148,6 +148,13 @@ export function listSourceNames(
   }
   if (geometry.type === 'Polygon' || geometry.type === 'MultiPolygon') return ['zones'];
   return layerId === 'storms' ? ['lines', 'markers'] : ['lines'];
+}
+
+function convertSelectedItem(item: MapItem, colors: Palette): Feature[] {
+  if (!isFeature(item)) return [toAircraftPoint(item, colors)];
+  return listSourceNames(item, true).flatMap((name) =>
+    FEATURE_SOURCES[name].convertItem(item, colors),
+  );
 }
 
 export function buildSource<Item>(

@@ -8,7 +8,7 @@ import { ModalSheet } from '@/components/layout/ModalSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { SwitchIndicator } from '@/screens/map/layerPicker/SwitchIndicator';
+import { SwitchIndicator } from '@/components/ui/SwitchIndicator';
 import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Follow, FollowSettings } from '@/domain/follows';

@@ -14,7 +14,7 @@ export const LOCATE_BUTTON_SIZE = 52;
 export const LIST_SUMMARY_HEIGHT = 148;
 
 /** A collapsed sheet covers at most this much of the map's height. */
-export const MAX_SUMMARY_FRACTION = 0.6;
+export const MAX_SUMMARY_FRACTION = 0.65;
 
 /** The surface of every control that floats over the map. */
 export const useFloatingStyles = makeStyles(({ colors }) => ({

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { FEATURE_SOURCES } from '@/lib/map/sources';
 import { PALETTES } from '@/lib/theme';
 import { useClock } from '@/state/clock';
 import { saveCamera, setLayerActive } from '@/state/mapSettings';
@@ -30,6 +31,16 @@ describe('content', () => {
     await waitForDrawnFeatures('news', 1);
 
     expect(listDrawnFeatures('news')[0]?.properties).toMatchObject({ sourceCount: 7 });
+  });
+
+  test('every feature source reaches the map', async () => {
+    serveMap();
+
+    await renderApp();
+
+    expect(getMapProps().sources.map(({ id }) => id)).toEqual(
+      expect.arrayContaining(Object.values(FEATURE_SOURCES).map(({ id }) => id)),
+    );
   });
 
   test('the panel says when the server last confirmed the data', async () => {

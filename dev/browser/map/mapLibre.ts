@@ -35,6 +35,7 @@ export function createMap(
     interactive: isInteractive,
     dragRotate: false,
     maxPitch: 0,
+    fadeDuration: 0,
     attributionControl: false,
   });
   map.touchZoomRotate.disableRotation();

@@ -6,13 +6,13 @@ import type { Layer } from '@/adapters/api/generated';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
+import { SwitchIndicator } from '@/components/ui/SwitchIndicator';
 import { Touchable } from '@/components/ui/Touchable';
 import { LAYER_APPEARANCE } from '@/lib/map/appearance';
 import { SPACING } from '@/lib/theme';
 
 import { LayerStatus } from './LayerStatus';
 import { AltitudeLegend } from './MapLegend';
-import { SwitchIndicator } from './SwitchIndicator';
 
 interface LayerRowProps {
   layer: Layer;

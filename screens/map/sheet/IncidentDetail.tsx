@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MapFeature } from '@/adapters/api/generated';
+import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
+import { AppText } from '@/components/ui/AppText';
+import { getDetailRef } from '@/domain/map/features';
+import { useIncident } from '@/hooks/incidents/useIncident';
 import { joinDetails } from '@/lib/formatters';
+import { TEXT_VARIANTS } from '@/lib/theme';
 
 import { DetailActions } from './DetailActions';
 import { DetailLayout, type DetailProps } from './DetailLayout';
@@ -13,19 +18,33 @@ export function IncidentDetail({
   feature,
   ...props
 }: DetailProps & { feature: MapFeature }): ReactNode {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'incident']);
   const navigation = useNavigation();
-  const { title, locationName, detailRef } = feature.properties;
-
-  function openIncident(): void {
-    if (detailRef) navigation.navigate('Incident', { incidentId: detailRef });
-  }
-
+  const incidentId = getDetailRef(feature);
+  const { data: incident, isLoading } = useIncident(incidentId);
+  const { title, locationName } = feature.properties;
   return (
     <DetailLayout heading={<FeatureHeading feature={feature} isLarge />} {...props}>
+      {isLoading && (
+        <Skeleton>
+          <SkeletonBlock width="70%" height={TEXT_VARIANTS.body.lineHeight} />
+        </Skeleton>
+      )}
+      {incident && (
+        <AppText color="textSecondary">
+          {joinDetails([
+            incident.address,
+            incident.units.length > 0 &&
+              t('incident:units.assigned', { count: incident.units.length }),
+          ])}
+        </AppText>
+      )}
       <DetailActions
-        primaryAction={{ title: t('incident.open'), onPress: openIncident }}
-        shareSummary={joinDetails([title, locationName])}
+        primaryAction={{
+          title: t('detail.openIncident'),
+          onPress: () => navigation.navigate('Incident', { incidentId }),
+        }}
+        shareSummary={joinDetails([title, incident?.address, locationName])}
       />
     </DetailLayout>
   );

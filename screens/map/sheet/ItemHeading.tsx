@@ -8,9 +8,10 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { MetaLine } from '@/components/ui/MetaLine';
 import { Pill } from '@/components/ui/Pill';
 import { getAltitudeBand } from '@/domain/map/aircraft';
-import { getFeatureTime } from '@/domain/map/features';
+import { getFeatureTime, SOURCE_LANGUAGE } from '@/domain/map/features';
 import { LAYER_KINDS } from '@/domain/map/layers';
 import { useAltitudeFormatter } from '@/hooks/map/useAltitudeFormatter';
+import { useHeadline } from '@/hooks/translation/useHeadline';
 import { useAge } from '@/hooks/useAge';
 import {
   ALTITUDE_COLORS,
@@ -29,9 +30,11 @@ export function FeatureHeading({
   feature,
   isLarge,
 }: HeadingSize & { feature: MapFeature }): ReactNode {
-  const { t } = useTranslation(['map', 'common']);
+  const { t } = useTranslation(['map', 'common', 'incident']);
   const age = useAge(getFeatureTime(feature));
   const { layerId, title, severity, locationName, incidentStatus } = feature.properties;
+  const isEvent = LAYER_KINDS[layerId] === 'event';
+  const translatedTitle = useHeadline(title, SOURCE_LANGUAGE).text;
   const severityPill = hasSeverity(feature.properties) && (
     <Pill label={t(`common:severity.${severity}`)} color={SEVERITY_COLORS[severity]} />
   );
@@ -40,9 +43,12 @@ export function FeatureHeading({
       {...getFeatureAppearance(feature.properties)}
       isLarge={isLarge}
       label={t(`layers.${layerId}.item`)}
-      details={[locationName, LAYER_KINDS[layerId] === 'event' && age]}
-      title={title}
-      pill={incidentStatus === 'closed' ? <Pill label={t('incident.closed')} /> : severityPill}
+      details={[locationName, isEvent && age]}
+      // The title of infrastructure is a proper name.
+      title={isEvent ? translatedTitle : title}
+      pill={
+        incidentStatus === 'closed' ? <Pill label={t('incident:status.closed')} /> : severityPill
+      }
     />
   );
 }

@@ -1,7 +1,7 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { useSheetStyles } from '@/components/layout/useSheetStyles';
 import type { Viewport } from '@/domain/map/camera';
@@ -67,10 +67,12 @@ export function MapSheet({
   useEffect(() => onHeightChange(height), [height, onHeightChange]);
   useEffect(() => sheetRef.current?.collapse(), [contentKey]);
 
-  const controlStyle = useAnimatedStyle(() => ({
-    // At the limit, the control slides behind the sheet instead of over the buttons above it.
-    transform: [{ translateY: Math.max(sheetTop.get() - CONTROL_OFFSET, minTop + SPACING.lg) }],
-  }));
+  const controlStyle = useAnimatedStyle(() => {
+    // Without room below the other buttons, the control slides behind the sheet.
+    const clearance = sheetTop.get() - minTop - CONTROL_OFFSET;
+    const offset = interpolate(clearance, [-SPACING.sm, 0], [SPACING.lg, -CONTROL_OFFSET], 'clamp');
+    return { transform: [{ translateY: sheetTop.get() + offset }] };
+  });
 
   return (
     <>

@@ -6,6 +6,7 @@ import type { MapFeature } from '@/adapters/api/generated';
 import { CATEGORY_APPEARANCE } from '@/components/news/categoryAppearance';
 import { TranslationNotice } from '@/components/translation/TranslationNotice';
 import { MetaLine } from '@/components/ui/MetaLine';
+import { getDetailRef } from '@/domain/map/features';
 import { joinDetails } from '@/lib/formatters';
 
 import { DetailActions } from './DetailActions';
@@ -18,10 +19,10 @@ export function StoryDetail({
 }: DetailProps & { feature: MapFeature }): ReactNode {
   const { t } = useTranslation(['map', 'common', 'news']);
   const navigation = useNavigation();
-  const { title, category, language, sourceCount, isApproximate, detailRef } = feature.properties;
+  const { title, category, language, sourceCount, isApproximate } = feature.properties;
 
   function openStory(): void {
-    if (detailRef) navigation.navigate('Story', { storyId: detailRef });
+    navigation.navigate('Story', { storyId: getDetailRef(feature) });
   }
 
   const heading = (

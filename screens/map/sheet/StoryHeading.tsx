@@ -6,7 +6,7 @@ import { SourceCountBadge } from '@/components/news/SourceCountBadge';
 import { Headline } from '@/components/translation/Headline';
 import { TranslationTag } from '@/components/translation/TranslationTag';
 import { AppText } from '@/components/ui/AppText';
-import { getFeatureTime } from '@/domain/map/features';
+import { getFeatureTime, SOURCE_LANGUAGE } from '@/domain/map/features';
 import { useAge } from '@/hooks/useAge';
 import { joinDetails } from '@/lib/formatters';
 import { SPACING } from '@/lib/theme';
@@ -19,7 +19,7 @@ export function StoryHeading({
 }: HeadingSize & { feature: MapFeature }): ReactNode {
   const age = useAge(getFeatureTime(feature));
   const { title, language, sourceCount, locationName } = feature.properties;
-  const headline = { text: title, language: language ?? 'en' };
+  const headline = { text: title, language: language ?? SOURCE_LANGUAGE };
   return (
     <>
       <Headline

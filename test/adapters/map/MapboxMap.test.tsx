@@ -19,6 +19,7 @@ import {
   buildSource,
   DEVICE_SOURCE,
   FEATURE_SOURCES,
+  SELECTED_SHAPE_SOURCE,
   SELECTION_SOURCE,
   TRACK_SOURCE,
 } from '@/lib/map/sources';
@@ -107,6 +108,7 @@ test('the library accepts every layer of every source', async () => {
     AIRCRAFT_SOURCE,
     TRACK_SOURCE,
     DEVICE_SOURCE,
+    SELECTED_SHAPE_SOURCE,
     SELECTION_SOURCE,
   ].map((definition) => buildSource<never>(definition, [], PALETTES.dark));
 

@@ -8,7 +8,7 @@ import { RADII } from '@/lib/theme';
 const THUMB_TRAVEL = 18;
 const TRANSITION_MS = 140;
 
-/** Only shows a state. A native switch would flip under the finger even on a locked layer. */
+/** Shows the state of a row with the switch role. A native switch would flip even when locked. */
 export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
   const colors = useColors();
   const thumbStyle = useAnimatedStyle(() => ({

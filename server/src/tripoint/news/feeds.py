@@ -18,7 +18,7 @@ MAX_SUMMARY_LENGTH = 600
 ENTITY_DECLARATION_PATTERN = re.compile(rb"<!ENTITY")
 CHARACTER_REFERENCE_PATTERN = re.compile(rb"&#(?:\d{1,100}|[xX][0-9a-fA-F]{1,100});")
 INLINE_TAG_PATTERN = re.compile(r"</?(?:a|b|i|u|em|strong|span|sub|sup|cite)\b[^<>]*>")
-TAG_PATTERN = re.compile(r"</?[a-z][^<>]*>")
+TAG_PATTERN = re.compile(r"<(?:script|style)[^<>]*>[^<]*|</?[a-z][^<>]*>")
 INVISIBLE_PATTERN = re.compile(
     "[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u202a-\u202e\u2066-\u2069\ud800-\udfff\ufeff]"
 )

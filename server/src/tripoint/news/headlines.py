@@ -13,7 +13,7 @@ PREFIX_PATTERN = re.compile(
     re.IGNORECASE,
 )
 SUFFIX_PATTERN = re.compile(r" ([-–—|]) ((?:(?! [-–—|] ).)+)$")
-LABEL_PATTERN = re.compile(LABEL, re.IGNORECASE)
+LABEL_PATTERN = re.compile(rf"{LABEL}|.+ live", re.IGNORECASE)
 NON_ALPHANUMERIC_PATTERN = re.compile(r"[\W_]+")
 MAX_SUFFIX_WORD_COUNT = 5
 

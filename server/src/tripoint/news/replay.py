@@ -15,8 +15,8 @@ from tripoint.news.articles import Article, build_article
 from tripoint.news.clustering.cluster import Cluster
 from tripoint.news.clustering.index import StoryIndex
 from tripoint.news.clustering.pipeline import ingest_articles
-from tripoint.news.corroboration import assess_corroboration
 from tripoint.news.feeds import FeedItem, parse_title
+from tripoint.news.independence import count_sources
 from tripoint.news.links import normalize_link
 from tripoint.news.outlets import Feed, OutletKind, load_feeds
 from tripoint.news.settings import DEFAULT_CATALOGUE
@@ -112,12 +112,12 @@ def get_epoch_hour(article: Article) -> float:
 
 
 def format_story(cluster: Cluster) -> bytes:
-    corroboration = assess_corroboration(cluster.articles)
-    subject = build_subject_columns(corroboration.independent_articles)
+    articles = count_sources(cluster.articles).independent_articles
+    subject = build_subject_columns(articles)
     prediction = {
         # Story ids are random, so the first article's id makes the output reproducible.
-        "story_id": corroboration.independent_articles[0].id,
-        "verified": corroboration.verifying_article is not None,
+        "story_id": articles[0].id,
+        "verified": cluster.is_verified,
         **{name: subject[name] for name in ("category", "country_code", "location_name")},
     }
     return to_json(prediction) + b"\n"

@@ -72,13 +72,13 @@ async def refresh_replica(session: AsyncSession, replica: IndexReplica, cutoff: 
             (col(Story.revision) > replica.revision) | col(Story.id).in_(replica.unconfirmed_ids),
         )
     )
-    await asyncio.to_thread(replace_clusters, index, rows.all())
+    await asyncio.to_thread(restore_clusters, index, rows.all())
     state = await session.get(ClusteringState, index.language)
     replica.revision = state.revision if state else 0
     replica.unconfirmed_ids = set()
 
 
-def replace_clusters(index: StoryIndex, rows: Iterable[tuple[Story, StorySource]]) -> None:
+def restore_clusters(index: StoryIndex, rows: Iterable[tuple[Story, StorySource]]) -> None:
     stories: dict[UUID, tuple[Story, list[StorySource]]] = {}
     for story, source in rows:
         stories.setdefault(story.id, (story, []))[1].append(source)

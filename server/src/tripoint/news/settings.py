@@ -1,8 +1,9 @@
 from pathlib import Path
 
-from pydantic import BaseModel, FilePath, ValidationInfo, field_validator
+from pydantic import BaseModel, FilePath, field_validator
 
 from tripoint.ingestion.settings import CommaSeparatedSet
+from tripoint.news.clustering.vocabulary import list_supported_languages
 from tripoint.news.outlets import load_feeds
 
 DEFAULT_CATALOGUE = Path(__file__).parent / "data" / "outlets.tsv"
@@ -23,10 +24,11 @@ class NewsSettings(BaseModel):
 
     @field_validator("news_languages")
     @classmethod
-    def validate_languages(cls, values: frozenset[str], info: ValidationInfo) -> frozenset[str]:
+    def validate_languages(cls, values: frozenset[str]) -> frozenset[str]:
         languages = frozenset(value.lower() for value in values)
-        if path := info.data.get("news_catalogue"):
-            unknown_languages = languages - {feed.language for feed in load_feeds(path)}
-            if unknown_languages:
-                raise ValueError(f"the catalogue has no feed in {sorted(unknown_languages)}")
+        supported = list_supported_languages()
+        if unsupported := languages.difference(supported):
+            raise ValueError(
+                f"no vocabulary for {sorted(unsupported)}; expected any of {supported}"
+            )
         return languages

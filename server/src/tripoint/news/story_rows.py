@@ -10,7 +10,8 @@ from tripoint.news.categories import classify_story
 from tripoint.news.clustering.cluster import Cluster
 from tripoint.news.clustering.pipeline import build_member
 from tripoint.news.clustering.representative import choose_headline
-from tripoint.news.corroboration import Corroboration, Duplicate, assess_corroboration
+from tripoint.news.clustering.verification import MIN_SOURCE_COUNT
+from tripoint.news.independence import Duplicate, count_sources
 from tripoint.news.ranking import compute_rank_score
 from tripoint.news.search import build_search_text
 from tripoint.news.tables import Story, StorySource, StoryStatus
@@ -28,7 +29,7 @@ class StoryRows:
 
 
 def build_story_rows(cluster: Cluster, language: str) -> StoryRows:
-    corroboration = assess_corroboration(cluster.articles)
+    source_count = count_sources(cluster.articles)
     story = {
         "id": cluster.id,
         "merged_ids": list(cluster.merged_ids),
@@ -37,19 +38,19 @@ def build_story_rows(cluster: Cluster, language: str) -> StoryRows:
         "first_seen": cluster.first_seen,
         "last_seen": cluster.last_seen,
         "search_text": build_search_text(article.title for article in cluster.articles),
-        **build_corroboration_columns(corroboration),
-        **build_subject_columns(corroboration.independent_articles),
+        **build_corroboration_columns(cluster, source_count.independent_articles),
+        **build_subject_columns(source_count.independent_articles),
     }
     sources = [
-        build_source_row(cluster, article, corroboration.duplicates.get(article.id))
+        build_source_row(cluster, article, source_count.duplicates.get(article.id))
         for article in cluster.articles
     ]
     return StoryRows(story, sources)
 
 
-def build_corroboration_columns(corroboration: Corroboration) -> Row:
-    source_times = [article.published_at for article in corroboration.independent_articles]
-    verifying_article = corroboration.verifying_article
+def build_corroboration_columns(cluster: Cluster, independent_articles: list[Article]) -> Row:
+    source_times = [article.published_at for article in independent_articles]
+    verifying_article = independent_articles[MIN_SOURCE_COUNT - 1] if cluster.is_verified else None
     return {
         "status": StoryStatus.VERIFIED if verifying_article else StoryStatus.PENDING,
         "source_count": len(source_times),
@@ -88,7 +89,9 @@ def build_source_row(cluster: Cluster, article: Article, duplicate: Duplicate | 
 def restore_cluster(story: Story, sources: Iterable[StorySource]) -> Cluster:
     articles = [Article(**get_article_fields(source)) for source in sources]
     members = [build_member(article, story.language) for article in articles]
-    return Cluster(story.id, members, story.merged_ids)
+    quorum = count_sources(articles).independent_articles[:MIN_SOURCE_COUNT]
+    quorum_ids = frozenset(article.id for article in quorum if story.verified_at)
+    return Cluster(story.id, members, story.merged_ids, quorum_ids)
 
 
 def get_article_fields(article: Article | StorySource) -> Row:

@@ -2,7 +2,8 @@
 
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from datetime import datetime
 from itertools import chain
 from uuid import UUID
 
@@ -16,16 +17,28 @@ class Member:
     terms: Terms
 
 
+@dataclass(eq=False, slots=True)
 class Cluster:
-    """Immutable. A story that changes is replaced in the index under the same id."""
+    """Never modified. A story that changes is replaced in the index under the same id."""
 
-    def __init__(
-        self, story_id: UUID, members: Sequence[Member], merged_ids: Sequence[UUID] = ()
-    ) -> None:
-        self.id = story_id
-        self.members = members
-        self.merged_ids = merged_ids
-        self.articles = [member.article for member in members]
-        self.first_seen = min(article.published_at for article in self.articles)
-        self.last_seen = max(article.published_at for article in self.articles)
-        self.token_counts = Counter(chain.from_iterable(member.terms.tokens for member in members))
+    id: UUID
+    members: Sequence[Member]
+    merged_ids: Sequence[UUID] = ()
+    quorum_ids: frozenset[UUID] = frozenset()
+    """The articles that verified the story. Empty while it is pending."""
+
+    articles: list[Article] = field(init=False)
+    first_seen: datetime = field(init=False)
+    last_seen: datetime = field(init=False)
+    token_counts: Counter[str] = field(init=False)
+
+    def __post_init__(self) -> None:
+        self.articles = [member.article for member in self.members]
+        times = [article.published_at for article in self.articles]
+        self.first_seen, self.last_seen = min(times), max(times)
+        token_sets = [member.terms.tokens for member in self.members]
+        self.token_counts = Counter(chain.from_iterable(token_sets))
+
+    @property
+    def is_verified(self) -> bool:
+        return bool(self.quorum_ids)

@@ -58,13 +58,8 @@ class StoryIndex:
         shared_counts = Counter(chain.from_iterable(postings))
         return [cluster for cluster, count in shared_counts.items() if count >= min_shared_count]
 
-    def compute_centroid(self, cluster: Cluster) -> dict[str, float]:
-        """Return the unit vector of the cluster's token counts, weighted by the root of IDF."""
-        corpus_size = max(len(self._clusters_by_article_id), MIN_CORPUS_SIZE)
-        frequencies = self._document_frequencies
-        weights = {
-            token: count * math.sqrt(math.log1p(corpus_size / (frequencies.get(token, 0) + 1)))
-            for token, count in cluster.token_counts.items()
-        }
-        norm = math.hypot(*weights.values())
-        return {token: weight / norm for token, weight in weights.items()}
+    def compute_idf(self, tokens: Iterable[str]) -> dict[str, float]:
+        """Return the inverse document frequency of each token among the indexed articles."""
+        corpus_size = max(len(self._clusters_by_url), MIN_CORPUS_SIZE)
+        get_frequency = self._document_frequencies.get
+        return {token: math.log1p(corpus_size / (get_frequency(token, 0) + 1)) for token in tokens}

@@ -1,10 +1,12 @@
 """Decides which stories a headline belongs to, and when two stories are one."""
 
+import math
 from datetime import timedelta
 
 from tripoint.news.clustering.cluster import Cluster
 from tripoint.news.clustering.conflicts import has_conflict
 from tripoint.news.clustering.index import StoryIndex
+from tripoint.news.clustering.terms import Terms
 
 MATCH_WINDOW = timedelta(hours=24)
 """The longest time between a headline and the headline that it matches."""
@@ -21,11 +23,14 @@ MIN_SHARED_TOKEN_COUNT = 3
 CORE_TOKEN_COUNT = 5
 """A story's heaviest tokens act as one more headline, which joins rewordings of the event."""
 
-MIN_MATCH_COSINE = 0.25
+MIN_MATCH_COSINE = 0.3
 """Rejects a headline that resembles only an outlying member of the story."""
 
-MIN_MERGE_COSINE = 0.36
+MIN_MERGE_COSINE = 0.33
 """Keeps apart two stories that have only one bridging headline in common."""
+
+MIN_VERIFIED_MERGE_COSINE = 0.42
+"""Averaging makes the centroids of large stories on one topic alike, so they need more."""
 
 Vector = dict[str, float]
 
@@ -43,8 +48,10 @@ def find_matches(index: StoryIndex, incoming: Cluster) -> list[Cluster]:
 
 
 def can_merge(index: StoryIndex, left: Cluster, right: Cluster) -> bool:
-    cosine = compute_cosine(index.compute_centroid(left), index.compute_centroid(right))
-    return cosine >= MIN_MERGE_COSINE and is_concurrent(left, right) and is_compatible(left, right)
+    cosine = compute_cosine(compute_centroid(index, left), compute_centroid(index, right))
+    are_both_verified = left.is_verified and right.is_verified
+    min_cosine = MIN_VERIFIED_MERGE_COSINE if are_both_verified else MIN_MERGE_COSINE
+    return cosine >= min_cosine and is_concurrent(left, right) and is_compatible(left, right)
 
 
 def is_concurrent(left: Cluster, right: Cluster) -> bool:
@@ -61,18 +68,26 @@ def is_compatible(left: Cluster, right: Cluster) -> bool:
 
 def score_match(index: StoryIndex, incoming: Cluster, cluster: Cluster) -> float:
     """Return the cosine of the two, or 0 if `incoming` overlaps neither a member nor the core."""
-    tokens = incoming.members[0].terms.tokens
+    terms = incoming.members[0].terms
     has_similar_member = any(
-        is_overlapping(tokens, member.terms.tokens)
+        is_similar(terms, member.terms)
         and abs(member.article.published_at - incoming.first_seen) <= MATCH_WINDOW
         for member in cluster.members
     )
     if not has_similar_member and len(cluster.members) == 1:
         return 0
-    centroid = index.compute_centroid(cluster)
-    if not has_similar_member and not is_overlapping(tokens, find_core_tokens(centroid)):
+    centroid = compute_centroid(index, cluster)
+    if not has_similar_member and not is_overlapping(terms.tokens, find_core_tokens(centroid)):
         return 0
-    return compute_cosine(index.compute_centroid(incoming), centroid)
+    return compute_cosine(compute_centroid(index, incoming), centroid)
+
+
+def is_similar(left: Terms, right: Terms) -> bool:
+    return (
+        is_overlapping(left.tokens, right.tokens)
+        or is_overlapping(left.lead_tokens, right.tokens)
+        or is_overlapping(left.tokens, right.lead_tokens)
+    )
 
 
 def is_overlapping(left: frozenset[str], right: frozenset[str]) -> bool:
@@ -83,10 +98,19 @@ def is_overlapping(left: frozenset[str], right: frozenset[str]) -> bool:
     )
 
 
+def compute_centroid(index: StoryIndex, cluster: Cluster) -> Vector:
+    """Return the unit vector of the token counts, weighted by the square root of IDF."""
+    counts = cluster.token_counts
+    idf = index.compute_idf(counts)
+    weights = [count * math.sqrt(idf[token]) for token, count in counts.items()]
+    norm = math.hypot(*weights)
+    return {token: weight / norm for token, weight in zip(counts, weights, strict=True)}
+
+
 def find_core_tokens(centroid: Vector) -> frozenset[str]:
     ranked_tokens = sorted(centroid, key=lambda token: (-centroid[token], token))
     return frozenset(ranked_tokens[:CORE_TOKEN_COUNT])
 
 
 def compute_cosine(left: Vector, right: Vector) -> float:
-    return sum(left[token] * right[token] for token in left.keys() & right.keys())
+    return math.fsum(left[token] * right[token] for token in left.keys() & right.keys())

@@ -10,8 +10,8 @@ from tripoint.news.clustering.cluster import Cluster, Member
 from tripoint.news.clustering.conflicts import has_conflict
 from tripoint.news.clustering.index import StoryIndex
 from tripoint.news.clustering.matching import MATCH_WINDOW, can_merge, find_matches, is_overlapping
-from tripoint.news.clustering.terms import Terms, extract_terms
-from tripoint.news.corroboration import assess_corroboration
+from tripoint.news.clustering.terms import Terms
+from tripoint.news.clustering.verification import verify_cluster
 from tripoint.news.visibility import STORY_LIFETIME
 
 MAX_ARTICLE_AGE = STORY_LIFETIME - MATCH_WINDOW
@@ -30,37 +30,38 @@ def ingest_articles(index: StoryIndex, articles: Iterable[Article], now: datetim
 
 
 def build_member(article: Article, language: str) -> Member:
-    return Member(article, extract_terms(article.title, language))
+    return Member(article, Terms(article.title, language))
 
 
 def add_member(index: StoryIndex, member: Member) -> set[UUID]:
     """Join `member` to its best match, then merge each other match that resembles the result."""
     cluster = Cluster(uuid4(), [member])
-    matched_ids: set[UUID] = set()
+    joined_clusters: list[Cluster] = []
     for match in find_matches(index, cluster):
-        if not matched_ids or can_merge(index, cluster, match):
+        if not joined_clusters or can_merge(index, cluster, match):
             cluster = merge_clusters(match, cluster)
-            matched_ids.add(match.id)
-    for story_id in matched_ids:
-        index.remove_cluster(index.clusters[story_id])
-    index.add_cluster(cluster)
-    return {cluster.id, *matched_ids}
+            joined_clusters.append(match)
+    return replace_clusters(index, joined_clusters, cluster)
 
 
 def merge_clusters(left: Cluster, right: Cluster) -> Cluster:
     """Keep the id of the verified story, or of the larger. Clients know only verified ids."""
-    survivor, absorbed = sorted([left, right], key=lambda cluster: -len(cluster.members))
+    absorbed, survivor = sorted(
+        [right, left], key=lambda cluster: (cluster.is_verified, len(cluster.members))
+    )
     merged_ids = [*survivor.merged_ids, *absorbed.merged_ids]
-    if is_verified(absorbed):
-        if is_verified(survivor):
-            merged_ids.append(absorbed.id)
-        else:
-            survivor = absorbed
-    return Cluster(survivor.id, [*left.members, *right.members], merged_ids)
+    if absorbed.is_verified:
+        merged_ids.append(absorbed.id)
+    return replace(survivor, members=[*left.members, *right.members], merged_ids=merged_ids)
 
 
-def is_verified(cluster: Cluster) -> bool:
-    return assess_corroboration(cluster.articles).verifying_article is not None
+def replace_clusters(index: StoryIndex, outdated: list[Cluster], cluster: Cluster) -> set[UUID]:
+    replacements = verify_cluster(index, cluster)
+    for item in outdated:
+        index.remove_cluster(item)
+    for item in replacements:
+        index.add_cluster(item)
+    return {item.id for item in [*outdated, *replacements]}
 
 
 def retitle_article(
@@ -77,13 +78,14 @@ def retitle_article(
         return set()
     current = build_member(apply_revision(previous.article, article, now), index.language)
     other_members = [member for member in cluster.members if member is not previous]
-    index.remove_cluster(cluster)
-    if other_members and is_rewording(previous.terms, current.terms):
-        index.add_cluster(Cluster(cluster.id, [*other_members, current], cluster.merged_ids))
-        return {cluster.id}
-    if other_members:
-        index.add_cluster(Cluster(cluster.id, other_members, cluster.merged_ids))
-    return {cluster.id, *add_member(index, current)}
+    if not other_members:
+        index.remove_cluster(cluster)
+        return {cluster.id} | add_member(index, current)
+    if is_rewording(previous.terms, current.terms):
+        members = [*other_members, current]
+        return replace_clusters(index, [cluster], replace(cluster, members=members))
+    changed_ids = replace_clusters(index, [cluster], replace(cluster, members=other_members))
+    return changed_ids | add_member(index, current)
 
 
 def apply_revision(article: Article, revision: Article, now: datetime) -> Article:

@@ -1,16 +1,14 @@
-"""Counts the independent sources of a story and decides whether they verify it."""
+"""Counts the independent sources among the articles of a story."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime
+from functools import lru_cache
 from uuid import UUID
 
 from tripoint.news.articles import Article
 from tripoint.news.headlines import compact_text
 from tripoint.news.tables import DuplicateReason
-
-MIN_SOURCE_COUNT = 3
-CORROBORATION_WINDOW = timedelta(hours=24)
 
 MIN_REPRINT_WORD_COUNT = 10
 """Two newsrooms can arrive at the same shorter title by themselves."""
@@ -23,16 +21,15 @@ class Duplicate:
 
 
 @dataclass(frozen=True, slots=True)
-class Corroboration:
+class SourceCount:
     independent_articles: list[Article]
     """In publication order. No two share an owner, a wire agency or their text."""
     duplicates: dict[UUID, Duplicate]
     """Every other article, by its id."""
-    verifying_article: Article | None
 
 
-def assess_corroboration(articles: Iterable[Article]) -> Corroboration:
-    ordered_articles = sorted(articles, key=lambda article: (article.published_at, article.id))
+def count_sources(articles: Iterable[Article]) -> SourceCount:
+    ordered_articles = sorted(articles, key=get_publication_order)
     independent_articles: list[Article] = []
     duplicates: dict[UUID, Duplicate] = {}
     counted_by_owner: dict[str, Article] = {}
@@ -43,9 +40,11 @@ def assess_corroboration(articles: Iterable[Article]) -> Corroboration:
         else:
             independent_articles.append(article)
             counted_by_owner[article.owner_group] = counted_by_group[group] = article
-    return Corroboration(
-        independent_articles, duplicates, find_verifying_article(independent_articles)
-    )
+    return SourceCount(independent_articles, duplicates)
+
+
+def get_publication_order(article: Article) -> tuple[datetime, UUID]:
+    return article.published_at, article.id
 
 
 def group_reprints(articles: Sequence[Article]) -> list[int]:
@@ -67,6 +66,7 @@ def group_reprints(articles: Sequence[Article]) -> list[int]:
     return [find_root(index) for index in range(len(articles))]
 
 
+@lru_cache(maxsize=4096)
 def list_reprint_keys(article: Article) -> list[str]:
     keys = [f"wire:{article.wire_agency}"] if article.wire_agency else []
     if len(article.title.split()) >= MIN_REPRINT_WORD_COUNT:
@@ -84,12 +84,3 @@ def explain_duplicate(article: Article, counted: Article) -> DuplicateReason:
     if article.wire_agency and article.wire_agency == counted.wire_agency:
         return DuplicateReason.SAME_WIRE
     return DuplicateReason.SAME_TEXT
-
-
-def find_verifying_article(independent_articles: Sequence[Article]) -> Article | None:
-    """Return the first article that completes MIN_SOURCE_COUNT sources within the window."""
-    later_articles = independent_articles[MIN_SOURCE_COUNT - 1 :]
-    for earliest, latest in zip(independent_articles, later_articles, strict=False):
-        if latest.published_at - earliest.published_at <= CORROBORATION_WINDOW:
-            return latest
-    return None

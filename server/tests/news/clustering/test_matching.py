@@ -1,0 +1,102 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support.articles import build_test_article, build_test_articles, cluster_articles
+
+
+@pytest.mark.parametrize(
+    "titles",
+    [
+        ("Ferry sinking kills 30 off Lombok", "Ferry sinking kills 38 off Lombok"),
+        ("Turkey raises minimum wage", "Türkiye raises its minimum wage"),
+        ("Earthquake struck Japan", "Japanese coast hit by quake"),
+        ("E.U. fines chipmaker", "Chipmaker fined by EU"),
+        ("Strong earthquake hits Japan", "Strong earthquake hits Japan, no tsunami expected"),
+        ("Inspectors agree monitoring schedule", "Negotiators agree monitoring schedule"),
+        ("Russia strikes Ukraine power grid", "Ukraine power grid struck by Russia"),
+        ("Rebels reject ceasefire proposal", "Rebels do not accept ceasefire proposal"),
+    ],
+    ids=lambda titles: titles[1],
+)
+def test_rewordings_form_one_story(titles):
+    assert len(cluster_articles(build_test_articles(titles))) == 1
+
+
+@pytest.mark.parametrize(
+    "titles",
+    [
+        ("Strong earthquake hits northern Japan", "Strong earthquake hits northern Chile"),
+        ("Gas explosion destroys homes in Lyon", "Gas explosion destroys homes in Marseille"),
+        ("US sanctions Iranian oil network", "US sanctions Russian oil network"),
+        ("Apple reports record quarterly profit", "Amazon reports record quarterly profit"),
+        ("Toyota recalls cars over brake fault", "Brake fault prompts car recall at Nissan"),
+        ("Regulator fines Novex over Arden merger", "Regulator fines Zentra over Arden merger"),
+        ("Ferry sinking kills 30 off Lombok", "Ferry sinking kills 30 off Sumbawa"),
+    ],
+    ids=lambda titles: titles[1],
+)
+def test_one_template_with_another_location_or_name_forms_two_stories(titles):
+    assert len(cluster_articles(build_test_articles(titles))) == 2
+
+
+@pytest.mark.parametrize(
+    "titles",
+    [
+        ("Rebels accept ceasefire proposal", "Rebels reject ceasefire proposal"),
+        ("Central bank raises interest rates", "Central bank cuts interest rates"),
+        ("Minister will resign over budget", "Minister won’t resign over budget"),
+        ("Army shelled border village", "Army denies it shelled border village"),
+        ("Government calls early election", "Government rules out early election"),
+        ("Russia strikes Ukraine power plant", "Ukraine strikes Russia power plant"),
+    ],
+    ids=lambda titles: titles[1],
+)
+def test_contradicting_headlines_form_two_stories(titles):
+    assert len(cluster_articles(build_test_articles(titles))) == 2
+
+
+def test_neutral_headline_does_not_bridge_a_contradiction():
+    titles = [f"Rebels {verb} ceasefire proposal" for verb in ("accept", "reject", "discuss")]
+
+    assert len(cluster_articles(build_test_articles(titles))) == 2
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Daily horoscope: love, money and career",
+        "Dollar exchange rate against the euro",
+        "Gold price today: city rates",
+        "Petrol and diesel prices for January 8, 2027",
+    ],
+)
+def test_routine_items_never_cluster(title):
+    assert len(cluster_articles(build_test_articles([title] * 3))) == 3
+
+
+def test_headlines_more_than_24_hours_apart_form_two_stories():
+    assert len(cluster_articles([build_test_article(age_hours=25), build_test_article()])) == 2
+
+
+def test_long_topic_does_not_chain_into_one_story():
+    articles = [build_test_article(age_hours=hours) for hours in range(13 * 24, 0, -4)]
+
+    durations = [cluster.last_seen - cluster.first_seen for cluster in cluster_articles(articles)]
+
+    assert max(durations) <= timedelta(hours=48)
+
+
+@pytest.mark.parametrize(
+    ("language", "template", "verbs"),
+    [
+        ("fr", "Les rebelles {} la proposition de trêve", ["acceptent", "rejettent"]),
+        ("es", "Los rebeldes {} la propuesta de tregua", ["aceptan", "rechazan"]),
+        ("de", "Rebellen {} den Vorschlag zur Waffenruhe", ["akzeptieren", "blockieren"]),
+        ("pt", "Rebeldes {} a proposta de trégua", ["aceitam", "rejeitam"]),
+    ],
+)
+def test_other_languages_separate_a_contradiction(language, template, verbs):
+    articles = build_test_articles([template.format(verb) for verb in verbs] * 2)
+
+    assert [len(cluster.articles) for cluster in cluster_articles(articles, language)] == [2, 2]

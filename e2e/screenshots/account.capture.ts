@@ -27,6 +27,14 @@ test('Paywall', async ({ page, t, captureScreen }) => {
   await captureScreen('paywall-unconfirmed');
 });
 
+test('Paywall without prices', async ({ page, t, captureScreen }) => {
+  await page.goto('/settings');
+  await pressStoreControl(page, 'Unreachable');
+  await page.getByRole('button', { name: t('settings:subscription.free') }).click();
+  await page.getByText(t('paywall:pricesFailed.title')).waitFor();
+  await captureScreen('paywall-prices-failed');
+});
+
 test('Paywall of a subscriber', async ({ page, t, captureScreen }) => {
   const buyButton = page.getByRole('button', {
     name: t('paywall:plans.lifetime.action', { price: '$59.99' }),

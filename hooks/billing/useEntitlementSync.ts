@@ -38,7 +38,15 @@ export function useEntitlementSync(): void {
     meta: { isTransient: true },
   });
 
-  useEffect(() => billing.onPurchasesChange(() => void refetch()), [billing, refetch]);
+  useEffect(
+    () =>
+      billing.onPurchasesChange(async () => {
+        // A check that is under way may have read the store before the change.
+        await queryClient.cancelQueries({ queryKey: ['entitlement'] });
+        await refetch();
+      }),
+    [billing, queryClient, refetch],
+  );
 
   useEffect(
     () =>

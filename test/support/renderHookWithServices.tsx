@@ -7,6 +7,7 @@ import { configureApiClient } from '@/adapters/api/httpClient';
 import { createPersistOptions } from '@/adapters/api/persistence';
 import { createQueryClient } from '@/adapters/api/queryClient';
 import { ServicesContext } from '@/contexts/ServicesContext';
+import '@/lib/i18n';
 import { advanceClock } from '@/state/clock';
 import { resetPersistedStores } from '@/state/persistedStore';
 import { updatePreferences } from '@/state/preferences';

@@ -1,7 +1,5 @@
 """The Google Play Developer API on the loopback upstream, with one token for each product."""
 
-import json
-
 from aiohttp import web
 
 BASE_PATH = "/androidpublisher/v3/applications/app.tripoint.mobile/purchases"

@@ -1,7 +1,26 @@
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.tripoint.mobile';
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
 const BACKGROUND_COLOR = '#09090B';
+
+/** The text of iOS's location prompt, in each interface language. */
+const LOCATION_USAGE = {
+  en: 'Tripoint uses your location only to centre the map.',
+  fr: 'Tripoint utilise votre position uniquement pour centrer la carte.',
+  es: 'Tripoint usa tu ubicación solo para centrar el mapa.',
+  de: 'Tripoint verwendet deinen Standort nur, um die Karte zu zentrieren.',
+  pt: 'O Tripoint usa sua localização apenas para centralizar o mapa.',
+  uk: 'Tripoint використовує вашу геолокацію лише для центрування мапи.',
+};
+
+const locales = Object.fromEntries(
+  Object.entries(LOCATION_USAGE).map(([language, text]) => [
+    language,
+    { ios: { NSLocationWhenInUseUsageDescription: text } },
+  ]),
+);
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -14,19 +33,25 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
+  locales,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    // The template and libraries declare these. An approximate position centres the map.
     blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -35,11 +60,11 @@ module.exports = {
   plugins: [
     '@rnmapbox/maps',
     '@react-native-community/datetimepicker',
-    ['expo-localization', { supportedLocales: ['en', 'fr', 'es', 'de', 'pt', 'uk'] }],
+    ['expo-localization', { supportedLocales: Object.keys(LOCATION_USAGE) }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Tripoint uses your location only to centre the map.',
+        locationWhenInUsePermission: LOCATION_USAGE.en,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

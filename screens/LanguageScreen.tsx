@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { SettingsPage } from '@/components/settings/SettingsPage';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useTranslatorLanguages } from '@/hooks/translation/useTranslatorLanguages';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useDeviceLanguage } from '@/hooks/useLanguage';
 import { capitalizeFirst } from '@/lib/formatters';
 import { getLanguageName } from '@/lib/i18n/displayNames';
 import { getInterfaceLanguage, INTERFACE_LANGUAGES } from '@/lib/i18n/languages';
@@ -18,7 +18,7 @@ import { ModelFooter } from './language/ModelFooter';
 export function LanguageScreen(): ReactNode {
   const { t, i18n } = useTranslation('settings');
   const { formatLanguage } = useFormatters();
-  const [deviceLocale] = useLocales();
+  const deviceLanguage = useDeviceLanguage();
   const formatName = (tag: string): string => capitalizeFirst(formatLanguage(tag));
   const collator = new Intl.Collator(i18n.language);
   const headlineOnlyTags = useTranslatorLanguages()
@@ -32,7 +32,7 @@ export function LanguageScreen(): ReactNode {
           <LanguageOption
             tag={null}
             title={t('language.device')}
-            localizedName={formatName(deviceLocale.languageCode ?? 'en')}
+            localizedName={formatName(deviceLanguage)}
           />
         </RowGroup>
         <SectionHeader title={t('language.interface')} />

@@ -4,6 +4,44 @@ import { listWordings } from '../fixture-server/news/wordings';
 const FRENCH_BY_PATTERN = {
   'Odesa port reopens and grain exports resume after drone attack':
     'Le port d’Odessa rouvre et les exportations de céréales reprennent après une attaque de drones',
+  'Grain exports resume at Odesa after drone attack closure':
+    'Les exportations de céréales reprennent à Odessa après une attaque de drones',
+  'Odesa grain shipments restart two days after drone attack':
+    'À Odessa, les expéditions de céréales redémarrent deux jours après l’attaque',
+  'Grain exports resume from Odesa after {two-day|48-hour|wartime} port closure':
+    'Les exportations de céréales reprennent à Odessa après la fermeture du port',
+  '{Ships|Freighters|Convoys} leave Odesa under naval escort as grain exports resume':
+    'Des cargos de céréales quittent Odessa sous escorte navale',
+  'Odesa resumes grain exports as {navy|military|air defence} guards port':
+    'Odessa reprend ses exportations de céréales sous protection militaire',
+  'Strong earthquake in Aegean Sea shakes Greek {islands|island resorts}':
+    'Un fort séisme en mer Égée secoue les îles grecques',
+  'Magnitude 6.1 earthquake hits Aegean Sea {near|off} Greek islands':
+    'Séisme de magnitude 6,1 en mer Égée, près des îles grecques',
+  'Greek islands {rattled|jolted|shaken} by Aegean Sea quake':
+    'Les îles grecques secouées par un séisme en mer Égée',
+  'Inspectors agree new nuclear monitoring {schedule|plan|timetable} after Vienna talks':
+    'Les inspecteurs fixent à Vienne un nouveau calendrier de contrôle nucléaire',
+  'Vienna talks {produce|yield|deliver} nuclear monitoring schedule':
+    'Les pourparlers de Vienne aboutissent à un calendrier de contrôle nucléaire',
+  'Nuclear monitoring schedule agreed {in Vienna|at Vienna meeting|by Vienna envoys}':
+    'Accord à Vienne sur un calendrier de contrôle nucléaire',
+  'Parliament in Beirut sets date for {delayed|long-delayed} budget vote':
+    'À Beyrouth, le Parlement fixe la date du vote sur le budget',
+  'Beirut budget vote gets a date after {parliament|cabinet|party} talks':
+    'Le vote du budget a une date après des discussions à Beyrouth',
+  'Date set for {delayed|overdue} budget vote in Beirut':
+    'La date du vote sur le budget enfin fixée à Beyrouth',
+  'Bosphorus traffic halted after {tanker|oil tanker} accident':
+    'Trafic interrompu dans le Bosphore après l’accident d’un pétrolier',
+  'Rescue tugs reach tanker as Bosphorus traffic is {halted|suspended}':
+    'Des remorqueurs rejoignent le pétrolier qui bloque le Bosphore',
+  'Tanker accident halts Bosphorus traffic, {coastguard says|rescuers say}':
+    'Un accident de pétrolier bloque le Bosphore, selon les secours',
+  'Missile strike cuts power across {Kharkiv|much of Kharkiv}':
+    'Une frappe de missile prive Kharkiv d’électricité',
+  'Kharkiv power grid damaged in {overnight|dawn|fresh} missile strike':
+    'Le réseau électrique de Kharkiv endommagé par une frappe de missile',
 };
 
 export const FRENCH_PHRASES = new Map(

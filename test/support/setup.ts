@@ -13,6 +13,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The test renderer has no native view tags, which the bottom sheet looks up.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Garbage collection timers last for days, and must not keep Jest from exiting.

@@ -51,8 +51,8 @@ test.describe('with Premium', () => {
     await playFirstClip(page);
     await expect.poll(() => getAudioPosition(page)).toBeGreaterThan(0);
     await page.getByRole('button', { name: /^Pause/ }).click();
-    await page.getByRole('slider').scrollIntoViewIfNeeded();
-    const { x, y, width, height } = (await page.getByRole('slider').boundingBox())!;
+    await page.getByTestId('playback-slider').scrollIntoViewIfNeeded();
+    const { x, y, width, height } = (await page.getByTestId('playback-slider').boundingBox())!;
 
     await dragMouse(page, [x + 20, y + height / 2], [x + width * 0.8, y + height / 2]);
 

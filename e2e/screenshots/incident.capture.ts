@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { SERVER_URLS } from '../support/environment';
 import {
@@ -12,10 +12,15 @@ import {
 import { grantPremium } from '../support/premium';
 import { expect, test } from '../support/test';
 
-const MAP_RENDER_MS = 3000;
+const MAP_RENDER_MS = 4000;
 const INCIDENT_ROUTE = `${SERVER_URLS.apiUrl}/incidents/*`;
 
 test.beforeEach(({ backend }) => ingestIncidents(backend));
+
+async function waitForMiniMap(page: Page) {
+  await page.waitForLoadState('networkidle');
+  await page.waitForTimeout(MAP_RENDER_MS);
+}
 
 function scrollToCenter(locator: Locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
@@ -25,12 +30,12 @@ test('incident with Premium', async ({ page, t, captureScreen }) => {
   await grantPremium(page);
   await openIncident(page, WAREHOUSE_FIRE);
   await page.getByText(t('incident:report')).waitFor();
-  await page.waitForTimeout(MAP_RENDER_MS);
+  await waitForMiniMap(page);
   await captureScreen('incident');
 
-  await page.getByRole('button', { name: /^0:04/ }).click();
-  await scrollToCenter(page.getByRole('button', { name: /^0:09/ }));
-  await expect(page.getByTestId('playback-position')).not.toHaveText('0:04');
+  await page.getByRole('button', { name: /Smoke is showing/ }).click();
+  await scrollToCenter(page.getByRole('button', { name: /Fireground 3/ }));
+  await expect(page.getByTestId('playback-position')).not.toHaveText(/0:0[05]/);
   await captureScreen('incident-playing');
 
   await page.route('**/media/audio/**', (route) => route.abort());
@@ -79,7 +84,7 @@ test('incident loading, failed, closed and offline', async ({ page, t, captureSc
   await page.unroute(INCIDENT_ROUTE);
   await page.getByRole('button', { name: t('common:actions.retry') }).click();
   await page.getByText(t('incident:report')).waitFor();
-  await page.waitForTimeout(MAP_RENDER_MS);
+  await waitForMiniMap(page);
   await captureScreen('incident-closed');
 
   await page.context().setOffline(true);

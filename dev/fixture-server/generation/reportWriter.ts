@@ -1,7 +1,7 @@
 import { citeFacts, type Fact, type Writer } from './writer';
 
 const QUOTATION = /“(.+)”/;
-const RADIO_PREFIXES = ['Crews reported', 'They later reported'];
+const RADIO_PREFIXES = ['Crews reported that', 'They later reported that'];
 
 export const writeSituationReport: Writer = (facts) => {
   const dispatchFacts = facts.filter((fact) => !QUOTATION.test(fact.text));

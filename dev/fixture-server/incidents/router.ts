@@ -27,11 +27,7 @@ export function createIncidentRouter(environment: FixtureEnvironment): Router {
   }
 
   if (environment.isAutonomous) {
-    setInterval(() => {
-      uploadMedia().catch((error) =>
-        console.warn(`incident media upload will be retried: ${error}`),
-      );
-    }, UPLOAD_INTERVAL_MS);
+    setInterval(() => uploadMedia().catch(logUploadError), UPLOAD_INTERVAL_MS);
   }
 
   return Router()
@@ -81,4 +77,9 @@ export function createIncidentRouter(environment: FixtureEnvironment): Router {
 /** Uses the host of the camera list, since the server fetches images only from a source's hosts. */
 function getMediaUrl(request: Request): string {
   return `${request.protocol}://${request.host}${request.baseUrl}/media`;
+}
+
+function logUploadError(error: unknown): void {
+  // fetch rejects with a TypeError while the API is still starting.
+  if (!(error instanceof TypeError)) console.warn(`incident media upload failed: ${error}`);
 }

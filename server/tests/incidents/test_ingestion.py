@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 from aiohttp import web
+from sqlalchemy import event
 
 from tests.support.dispatch_feeds import (
     build_austin_call,
@@ -179,3 +180,21 @@ async def test_a_call_listed_twice_is_stored_once(driver):
     await driver.poll_source("austin-fire", encode_rows(build_austin_call(), build_austin_call()))
 
     assert len(await driver.list_rows(Incident)) == 1
+
+
+async def test_the_query_count_of_a_poll_does_not_grow_with_its_calls(driver, context):
+    statements = []
+    engine = context.database.engine.sync_engine
+    event.listen(engine, "before_cursor_execute", lambda *arguments: statements.append(arguments))
+
+    async def count_poll_queries(prefix, call_count):
+        calls = [
+            build_austin_call(traffic_report_id=f"{prefix}{index}") for index in range(call_count)
+        ]
+        statements.clear()
+        await driver.poll_source("austin-fire", encode_rows(*calls))
+        return len(statements)
+
+    await driver.poll_source("austin-fire", encode_rows())
+
+    assert await count_poll_queries("A", 2) == await count_poll_queries("B", 100)

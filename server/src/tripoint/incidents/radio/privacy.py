@@ -27,7 +27,8 @@ NUMBERED_NOUNS = [*UNIT_KINDS_BY_CALL_SIGN, "truck", "highway", "route", "inters
 STREET_ADDRESS = re.compile(
     "".join(f"(?<!{noun} )" for noun in NUMBERED_NOUNS)
     + r"(?<![\w-])(?P<number>\d{3,6}),? "
-    + r"(?P<street>(?-i:[A-Z][a-z]+)|(?:(?!(?:block|feet|at|on|and|to|of|in|is|the)\b)[\w']+\.? ){1,5}?"
+    + r"(?P<street>(?-i:[A-Z][a-z]+)|"
+    + r"(?:(?!(?:block|feet|at|on|and|to|of|in|is|the)\b)[\w']+\.? ){1,5}?"
     + rf"(?:{'|'.join([*STREET_SUFFIXES, *STREET_SUFFIXES.values()])}))\b",
     re.IGNORECASE,
 )

@@ -1,5 +1,6 @@
 """The sentences that a situation report is written from."""
 
+import re
 from collections import Counter
 from collections.abc import Sequence
 from datetime import datetime
@@ -17,6 +18,7 @@ from tripoint.incidents.units import get_unit_noun
 
 MAX_RADIO_FACT_COUNT = 8
 MAX_TRANSCRIPT_LENGTH = 400
+TRAVEL_DIRECTION = re.compile(r"^(North|South|East|West)bound")
 
 
 def build_dispatch_facts(incident: Incident, dispatch: IncidentEvent) -> list[str]:
@@ -52,6 +54,7 @@ def describe_call(incident: Incident, title: str) -> str:
 def describe_location(address: str) -> str:
     if " block of " in address:
         return f"in the {address}"
+    address = TRAVEL_DIRECTION.sub(lambda match: match[0].lower(), address)
     return f"near {address.replace(' & ', ' and ')}" if " & " in address else f"on {address}"
 
 
@@ -68,7 +71,7 @@ def describe_response(incident: Incident, initial_unit_count: int) -> str:
 def describe_status(incident: Incident) -> str:
     agency_name = AGENCIES[incident.source_id].credit.name
     if incident.status is IncidentStatus.ACTIVE:
-        return f"The {agency_name} has not reported it closed."
+        return f"The {agency_name} has not yet listed it as closed."
     if incident.closed_at is None:
         return f"The {agency_name} has closed the incident."
     return f"The {agency_name} listed it as closed at {format_time(incident, incident.closed_at)}."

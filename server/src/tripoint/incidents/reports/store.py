@@ -76,7 +76,7 @@ def compile_reports(
             incident_id=incident.id,
             includes_radio=bool(radio_facts),
             facts=dispatch_facts + radio_facts,
-            text=" ".join(dispatch_facts + radio_facts[-1:]),
+            text=" ".join(dispatch_facts),
             origin=TextOrigin.COMPILED,
             written_at=now,
             is_pending=True,

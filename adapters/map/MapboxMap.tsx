@@ -3,7 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Coordinate, MapViewProps } from '@/domain/map/mapView';
-import { GLYPH_SCALE, GLYPHS } from '@/lib/map/glyphs';
+import { getGlyphImageId, GLYPH_SCALE, GLYPHS } from '@/lib/map/glyphs';
 import { type MapStyle, PALETTES, SPACING } from '@/lib/theme';
 
 import { MapboxCamera } from './MapboxCamera';
@@ -21,7 +21,10 @@ const LABEL_LANGUAGES = ['en', 'fr', 'es', 'de', 'pt'];
 const LOGO_WIDTH = 88;
 
 const IMAGES = Object.fromEntries(
-  Object.entries(GLYPHS).map(([name, image]) => [name, { image, sdf: true, scale: GLYPH_SCALE }]),
+  Object.entries(GLYPHS).map(([name, image]) => [
+    getGlyphImageId(name),
+    { image, sdf: true, scale: GLYPH_SCALE },
+  ]),
 );
 
 interface MapboxMapProps extends MapViewProps {

@@ -13,7 +13,7 @@ import { PixelRatio, Platform } from 'react-native';
 import { type MapSource, type MapViewProps, MAX_ZOOM, type StyleLayer } from '@/domain/map/mapView';
 
 type ShapeSourceProps = ComponentProps<typeof ShapeSource>;
-type LayerProps = Omit<ComponentProps<typeof FillLayer>, 'style'> & { style?: object };
+type LayerProps = Omit<ComponentProps<typeof FillLayer>, 'style'> & { style: object };
 
 const LAYER_COMPONENTS: Record<StyleLayer['type'], JSXElementConstructor<LayerProps>> = {
   fill: FillLayer,

@@ -5,7 +5,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { buildCollection, buildPoint } from '@/domain/map/geometry';
 import type { Camera, MapFailure, MapSource } from '@/domain/map/mapView';
 import { useColors } from '@/hooks/useColors';
-import type { GlyphName } from '@/lib/map/glyphs';
+import { getGlyphImageId, type GlyphName } from '@/lib/map/glyphs';
 import { buildHaloLayers, buildRingLayers } from '@/lib/map/markerLayers';
 import type { ColorName } from '@/lib/theme';
 
@@ -41,7 +41,9 @@ export function MiniMap({
     () => [
       {
         id: 'marker',
-        data: buildCollection([buildPoint(camera.center, { glyph: icon, color: colors[color] })]),
+        data: buildCollection([
+          buildPoint(camera.center, { glyph: getGlyphImageId(icon), color: colors[color] }),
+        ]),
         layers: [...buildHaloLayers('marker'), ...buildRingLayers('marker', colors, MARKER_RADIUS)],
       },
     ],

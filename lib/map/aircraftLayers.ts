@@ -3,6 +3,7 @@ import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec'
 import type { StyleLayer } from '@/domain/map/mapView';
 import type { Palette } from '@/lib/theme';
 
+import { getGlyphImageId } from './glyphs';
 import { FEATURE_COLOR, LABEL_FONT } from './markerLayers';
 
 /** The glyph points north-east. */
@@ -11,7 +12,7 @@ const OVERLAP_MIN_ZOOM = 2;
 const LABEL_MIN_ZOOM = 4;
 
 const ICON_LAYOUT: SymbolLayerSpecification['layout'] = {
-  'icon-image': 'airplane',
+  'icon-image': getGlyphImageId('airplane'),
   'icon-size': ['interpolate', ['linear'], ['zoom'], 1, 0.55, 3, 0.85, 6, 1.05],
   'icon-rotate': ['-', ['get', 'headingDeg'], GLYPH_HEADING_DEG],
 };

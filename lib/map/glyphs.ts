@@ -25,3 +25,8 @@ export const GLYPHS = {
 } satisfies Partial<Record<IconName, ImageRequireSource>>;
 
 export type GlyphName = keyof typeof GLYPHS;
+
+/** Mapbox's styles have their own `ferry` and `volcano`, which would take precedence over ours. */
+export function getGlyphImageId(name: string): string {
+  return `tripoint-${name}`;
+}

@@ -7,6 +7,7 @@ import { buildPoint } from '@/domain/map/geometry';
 import type { Palette } from '@/lib/theme';
 
 import { ALTITUDE_COLORS, getFeatureAppearance, LAYER_APPEARANCE } from './appearance';
+import { getGlyphImageId } from './glyphs';
 
 // These functions keep only the properties that style layers read, since the native map receives
 // each source as one JSON string.
@@ -16,7 +17,7 @@ export function toMarker(feature: MapFeature, colors: Palette): Feature {
   const { icon, color } = getFeatureAppearance(feature.properties);
   return buildPoint(getAnchor(feature), {
     id,
-    glyph: icon,
+    glyph: getGlyphImageId(icon),
     color: colors[color],
     severityRank: SEVERITY_RANKS[severity],
   });

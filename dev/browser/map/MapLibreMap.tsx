@@ -37,10 +37,10 @@ export function MapLibreMap(props: MapViewProps): ReactNode {
   useEffect(() => {
     const createdMap = createMap(containerRef.current!, initialProps);
     let isRemoved = false;
-    createdMap.on('move', () => handleMove(createdMap));
     createdMap.on('error', ({ error }) => handleError(error));
     loadImages(createdMap).then(
       () => {
+        createdMap.on('move', () => handleMove(createdMap));
         createdMap.on('click', (event) => handleClick(event));
         if (initialProps.isInteractive) globalThis.tripointMap = createdMap;
         setMap(createdMap);

@@ -6,7 +6,7 @@ import {
   MIN_ZOOM,
   type StyleLayer,
 } from '@/domain/map/mapView';
-import { GLYPH_SCALE, GLYPHS } from '@/lib/map/glyphs';
+import { getGlyphImageId, GLYPH_SCALE, GLYPHS } from '@/lib/map/glyphs';
 import { FONTS } from '@/lib/theme';
 import { Asset } from 'expo-asset';
 import {
@@ -56,7 +56,7 @@ export async function loadImages(map: MapLibre): Promise<void> {
   ]);
   map.addImage(GRID_IMAGE_ID, drawGridImage());
   for (const { name, image } of glyphs) {
-    map.addImage(name, image, { sdf: true, pixelRatio: GLYPH_SCALE });
+    map.addImage(getGlyphImageId(name), image, { sdf: true, pixelRatio: GLYPH_SCALE });
   }
 }
 

@@ -34,8 +34,7 @@ export function IncidentDetail({
         <AppText color="textSecondary">
           {joinDetails([
             incident.address,
-            incident.units.length > 0 &&
-              t('incident:units.assigned', { count: incident.units.length }),
+            incident.unitCount > 0 && t('incident:units.assigned', { count: incident.unitCount }),
           ])}
         </AppText>
       )}

@@ -135,7 +135,9 @@ test('style-spec properties reach a layer in camel case', async () => {
 test('glyphs are registered as signed distance fields', async () => {
   await renderMap();
 
-  expect(screen.UNSAFE_getByType(Images).props.images.airplane).toMatchObject({ sdf: true });
+  expect(screen.UNSAFE_getByType(Images).props.images['tripoint-airplane']).toMatchObject({
+    sdf: true,
+  });
 });
 
 test('5,000 features are one clustered source and no marker views', async () => {

@@ -12,6 +12,12 @@ const DATE = '2027-01-08';
 const MORNING = new Date(`${DATE}T09:41:00Z`);
 const STORIES_URL = new RegExp(`^${SERVER_URLS.apiUrl}/stories`);
 
+const UNLOCATED_ARTICLES = [
+  { outletId: 'northline-news', title: 'Cocoa futures fall to a two-year low' },
+  { outletId: 'lindenblatt', title: 'Cocoa futures hit two-year low on harvest outlook' },
+  { outletId: 'monsoon-courier', title: 'Strong harvest sends cocoa futures to two-year low' },
+];
+
 async function clickButton(page: Page, name: string) {
   await page.getByRole('button', { name, exact: true }).click();
 }
@@ -102,8 +108,8 @@ test('Feed and Story with the free quota used up', async ({ page, backend, t, ca
 });
 
 test('an expired Story without a location', async ({ page, backend, t, captureScreen }) => {
-  await ingestNews(backend);
-  const story = (await fetchStories(backend)).find(({ location }) => !location);
+  for (const article of UNLOCATED_ARTICLES) await publishArticle(backend, article);
+  const [story] = await fetchStories(backend, { query: 'cocoa futures' });
   await backend.setClock(addDays(MORNING, 4));
   await page.clock.setSystemTime(addDays(MORNING, 4));
   await page.goto(`/stories/${story!.id}`);

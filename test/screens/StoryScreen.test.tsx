@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { StoryDetail } from '@/adapters/api/generated';
+import { updatePreferences } from '@/state/preferences';
 import { useUsageStore } from '@/state/usage';
 import { buildArticle, buildStoryDetail } from '@/test/builders/stories';
 import { api } from '@/test/support/apiServer';
 import { acceptPurchases } from '@/test/support/premium';
 import { renderApp } from '@/test/support/renderApp';
+import { createTestServices } from '@/test/support/services';
 import { exhaustStoryQuota, serveStories } from '@/test/support/stories';
 
 const story = buildStoryDetail();
@@ -68,6 +70,26 @@ describe('corroboration', () => {
     await pressButton('Show all sources');
 
     expect(getSource('Meridian Evening')).toHaveTextContent(/Same owner as Meridian Post/);
+  });
+});
+
+describe('headline', () => {
+  test('a translated headline can be switched to the original', async () => {
+    const services = createTestServices();
+    services.translator.translateTexts = async (texts) => texts.map(() => 'Titre traduit');
+    updatePreferences({ language: 'fr' });
+    await renderStory(story, { services });
+    await screen.findByRole('heading', { name: 'Titre traduit' });
+
+    await pressButton('Voir l’original');
+
+    expect(screen.getByRole('heading', { name: story.headline })).toBeOnTheScreen();
+  });
+
+  test('a headline in the reader’s language has no toggle', async () => {
+    await renderStory(story);
+
+    expect(screen.queryByRole('button', { name: 'Show original' })).toBeNull();
   });
 });
 

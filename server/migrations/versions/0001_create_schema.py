@@ -378,7 +378,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "to_tsvector('english', search_text)",
+                "to_tsvector('english', search_text) || to_tsvector('simple', search_text)",
             ),
             nullable=True,
         ),

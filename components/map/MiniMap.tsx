@@ -11,7 +11,7 @@ import type { ColorName } from '@/lib/theme';
 
 import { MapCanvas } from './MapCanvas';
 
-const NEIGHBORHOOD_ZOOM = 11;
+const STREET_ZOOM = 14;
 const MARKER_RADIUS = 17;
 
 interface MiniMapProps {
@@ -34,7 +34,7 @@ export function MiniMap({
   const colors = useColors();
   const [failure, setFailure] = useState<MapFailure>();
   const camera = useMemo<Camera>(
-    () => ({ center: [longitude, latitude], zoom: NEIGHBORHOOD_ZOOM, transitionMs: 0 }),
+    () => ({ center: [longitude, latitude], zoom: STREET_ZOOM, transitionMs: 0 }),
     [latitude, longitude],
   );
   const sources = useMemo<MapSource[]>(

@@ -10,10 +10,11 @@ import {
   DEVICE_SOURCE,
   FEATURE_SOURCES,
   type FeatureSourceName,
+  getMapScale,
   listSourceNames,
+  type MapScale,
   SELECTED_SHAPE_SOURCE,
   SELECTION_SOURCE,
-  SITE_MARKER_MIN_ZOOM,
   type SourceDefinition,
   TRACK_SOURCE,
 } from '@/lib/map/sources';
@@ -32,7 +33,7 @@ interface MapContent {
 /** Returns the sources in draw order. A source is rebuilt only when its own items change. */
 export function useMapSources(content: MapContent): MapSource[] {
   const { features, aircraft, selectedItem, deviceCoordinate, zoom } = content;
-  const hasSiteMarkers = zoom >= SITE_MARKER_MIN_ZOOM;
+  const scale = getMapScale(zoom);
   const formatAltitude = useAltitudeFormatter();
   const labeledAircraft = useMemo(
     () => aircraft.map((item) => ({ ...item, altitudeLabel: formatAltitude(item) })),
@@ -40,16 +41,16 @@ export function useMapSources(content: MapContent): MapSource[] {
   );
   const selectedItems = selectedItem ? [selectedItem] : [];
   return [
-    useFeatureSource('zones', features, hasSiteMarkers),
-    useFeatureSource('lines', features, hasSiteMarkers),
+    useFeatureSource('zones', features, scale),
+    useFeatureSource('lines', features, scale),
     useSource(SELECTED_SHAPE_SOURCE, selectedItems),
-    useFeatureSource('hotspots', features, hasSiteMarkers),
+    useFeatureSource('hotspots', features, scale),
     useSource(TRACK_SOURCE, aircraft),
-    useFeatureSource('siteDots', features, hasSiteMarkers),
+    useFeatureSource('siteDots', features, scale),
     useSource(DEVICE_SOURCE, deviceCoordinate ? [deviceCoordinate] : []),
-    useFeatureSource('markers', features, hasSiteMarkers),
+    useFeatureSource('markers', features, scale),
     useSource(AIRCRAFT_SOURCE, labeledAircraft),
-    useFeatureSource('news', features, hasSiteMarkers),
+    useFeatureSource('news', features, scale),
     useSource(SELECTION_SOURCE, selectedItems),
   ];
 }
@@ -57,11 +58,11 @@ export function useMapSources(content: MapContent): MapSource[] {
 function useFeatureSource(
   name: FeatureSourceName,
   features: MapFeature[],
-  hasSiteMarkers: boolean,
+  scale: MapScale,
 ): MapSource {
   const ownFeatures = useMemo(
-    () => features.filter((feature) => listSourceNames(feature, hasSiteMarkers).includes(name)),
-    [name, features, hasSiteMarkers],
+    () => features.filter((feature) => listSourceNames(feature, scale).includes(name)),
+    [name, features, scale],
   );
   return useSource<MapFeature>(FEATURE_SOURCES[name], ownFeatures);
 }

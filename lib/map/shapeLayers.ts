@@ -39,7 +39,7 @@ export function buildHotspotLayers(): StyleLayer[] {
       id: 'hotspot',
       type: 'circle',
       paint: {
-        'circle-radius': interpolateZoom(17, 44),
+        'circle-radius': ['interpolate', ['linear'], ['zoom'], 1, 8, 2, 22, 6, 44],
         'circle-color': FEATURE_COLOR,
         'circle-opacity': 0.14,
         'circle-stroke-color': FEATURE_COLOR,

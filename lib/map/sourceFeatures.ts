@@ -13,6 +13,11 @@ import { getGlyphImageId } from './glyphs';
 // each source as one JSON string.
 
 export function toMarker(feature: MapFeature, colors: Palette): Feature {
+  const isStory = feature.properties.layerId === 'verified_news';
+  return isStory ? toNewsPin(feature, colors) : toRing(feature, colors);
+}
+
+function toRing(feature: MapFeature, colors: Palette): Feature {
   const { id, severity } = feature.properties;
   const { icon, color } = getFeatureAppearance(feature.properties);
   return buildPoint(getAnchor(feature), {
@@ -23,12 +28,13 @@ export function toMarker(feature: MapFeature, colors: Palette): Feature {
   });
 }
 
-export function toNewsPin(feature: MapFeature, colors: Palette): Feature {
+function toNewsPin(feature: MapFeature, colors: Palette): Feature {
   const { id, sourceCount, isApproximate } = feature.properties;
   return buildPoint(getAnchor(feature), {
     id,
     sourceCount,
     color: colors.accentText,
+    severityRank: SEVERITY_RANKS.low,
     ...(isApproximate && { isApproximate }),
   });
 }

@@ -28,7 +28,6 @@ import {
   toAircraftTrack,
   toAnchoredShape,
   toMarker,
-  toNewsPin,
   toShape,
 } from './sourceFeatures';
 
@@ -39,8 +38,14 @@ export interface SourceDefinition<Item> extends Omit<MapSource, 'data' | 'layers
 
 export type LabeledAircraft = Aircraft & { altitudeLabel: string };
 
-/** Below this zoom, bases and nuclear sites are dots instead of markers. */
-export const SITE_MARKER_MIN_ZOOM = 4.5;
+/**
+ * At `world` scale, stories and events share one set of clusters, so that none overlap.
+ * Bases and nuclear sites are markers at `country` scale, and dots otherwise.
+ */
+export type MapScale = 'world' | 'continent' | 'country';
+
+const CONTINENT_MIN_ZOOM = 2;
+const COUNTRY_MIN_ZOOM = 4.5;
 
 const SITE_LAYER_IDS: LayerId[] = ['military_bases', 'nuclear_sites'];
 const MARKER_RADIUS = 11.5;
@@ -84,13 +89,14 @@ export const FEATURE_SOURCES = {
     buildLayers: (colors) => [
       ...buildClusterLayers('marker', colors, buildSeverityEdgeColor(colors)),
       ...buildRingLayers('marker', colors, MARKER_RADIUS),
+      ...buildNewsPinLayers('marker', colors),
     ],
   },
   news: {
     id: 'news',
     hitboxSize: HALO_HITBOX_SIZE,
     cluster: NEWS_CLUSTERING,
-    convertItem: toNewsPin,
+    convertItem: toMarker,
     buildLayers: (colors) => [
       ...buildClusterLayers('news', colors, colors.accentText),
       ...buildNewsPinLayers('news', colors),
@@ -136,15 +142,20 @@ export const DEVICE_SOURCE: SourceDefinition<Coordinate> = {
   buildLayers: buildDeviceLayers,
 };
 
+export function getMapScale(zoom: number): MapScale {
+  if (zoom < CONTINENT_MIN_ZOOM) return 'world';
+  return zoom < COUNTRY_MIN_ZOOM ? 'continent' : 'country';
+}
+
 /** Returns the sources that draw `feature`. A storm has both a track and a marker. */
 export function listSourceNames(
   { geometry, properties: { layerId } }: MapFeature,
-  hasSiteMarkers: boolean,
+  scale: MapScale,
 ): FeatureSourceName[] {
-  if (layerId === 'verified_news') return ['news'];
+  if (layerId === 'verified_news' && scale !== 'world') return ['news'];
   if (layerId === 'intelligence_hotspots') return ['hotspots'];
   if (geometry.type === 'Point') {
-    return SITE_LAYER_IDS.includes(layerId) && !hasSiteMarkers ? ['siteDots'] : ['markers'];
+    return SITE_LAYER_IDS.includes(layerId) && scale !== 'country' ? ['siteDots'] : ['markers'];
   }
   if (geometry.type === 'Polygon' || geometry.type === 'MultiPolygon') return ['zones'];
   return layerId === 'storms' ? ['lines', 'markers'] : ['lines'];
@@ -152,7 +163,7 @@ export function listSourceNames(
 
 function convertSelectedItem(item: MapItem, colors: Palette): Feature[] {
   if (!isFeature(item)) return [toAircraftPoint(item, colors)];
-  return listSourceNames(item, true).flatMap((name) =>
+  return listSourceNames(item, 'country').flatMap((name) =>
     FEATURE_SOURCES[name].convertItem(item, colors),
   );
 }

@@ -55,7 +55,8 @@ export function MapLibreMap(props: MapViewProps): ReactNode {
 
   useEffect(() => {
     const { center, zoom, transitionMs } = camera;
-    if (transitionMs !== undefined) map?.flyTo({ center, zoom, duration: transitionMs });
+    // A tab that was hidden until this render has not reported its size yet.
+    if (transitionMs !== undefined) map?.resize().flyTo({ center, zoom, duration: transitionMs });
   }, [map, camera]);
 
   return (

@@ -19,6 +19,9 @@ import {
 
 import { BASEMAP_SOURCES, drawGridImage, GRID_IMAGE_ID } from './basemapStyle';
 
+/** The preview has no streets, so a mini-map stays far enough out to show coasts and towns. */
+const MAX_MINI_MAP_ZOOM = 9.2;
+
 setWorkerUrl('/maplibre-gl-worker.mjs');
 
 export function createMap(
@@ -31,7 +34,7 @@ export function createMap(
     center: camera.center,
     zoom: camera.zoom,
     minZoom: MIN_ZOOM,
-    maxZoom: MAX_ZOOM,
+    maxZoom: isInteractive ? MAX_ZOOM : MAX_MINI_MAP_ZOOM,
     interactive: isInteractive,
     dragRotate: false,
     maxPitch: 0,

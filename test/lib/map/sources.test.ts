@@ -3,7 +3,7 @@ import { LAYER_IDS } from '@/domain/map/layers';
 import { LAYER_APPEARANCE } from '@/lib/map/appearance';
 import { GLYPHS } from '@/lib/map/glyphs';
 import { listSourceNames } from '@/lib/map/sources';
-import { buildFeature } from '@/test/builders/map';
+import { buildFeature, buildStoryFeature } from '@/test/builders/map';
 
 test('only layers whose icon is never drawn in a ring lack a glyph', () => {
   const layerIds = LAYER_IDS.filter((id) => !(LAYER_APPEARANCE[id].icon in GLYPHS));
@@ -30,14 +30,18 @@ test('a storm with a track is drawn as a line and a marker', () => {
     },
   };
 
-  expect(listSourceNames(storm, false)).toEqual(['lines', 'markers']);
+  expect(listSourceNames(storm, 'continent')).toEqual(['lines', 'markers']);
 });
 
-test('a base is a dot until the zoom has room for site markers', () => {
+test('a base is a dot until country scale', () => {
   const base = buildFeature({ layerId: 'military_bases' });
 
-  expect([listSourceNames(base, false), listSourceNames(base, true)]).toEqual([
+  expect([listSourceNames(base, 'continent'), listSourceNames(base, 'country')]).toEqual([
     ['siteDots'],
     ['markers'],
   ]);
+});
+
+test('at world scale, a story is clustered with the events', () => {
+  expect(listSourceNames(buildStoryFeature('1'), 'world')).toEqual(['markers']);
 });

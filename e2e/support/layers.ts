@@ -17,7 +17,7 @@ const SOURCE_IDS = [
   'ucdp-candidate',
   'usgs-earthquakes',
   'wikidata-sites',
-] as const;
+];
 
 /** Fills every layer that has its own sources: all but incidents and those made from stories. */
 export async function pollLayers(backend: Backend): Promise<void> {
@@ -31,12 +31,4 @@ export async function pollAircraft(backend: Backend): Promise<void> {
 /** Makes the upstream repeat its current response, so that no position is updated again. */
 export async function freezeAircraft(backend: Backend): Promise<void> {
   await backend.callFixtures('POST', '/layers/control/aircraft/freeze');
-}
-
-/** Makes the upstream answer 503 for the rest of the test. */
-export async function failLayerSource(
-  backend: Backend,
-  sourceId: (typeof SOURCE_IDS)[number],
-): Promise<void> {
-  await backend.callFixtures('PUT', `/layers/control/outages/${sourceId}`);
 }

@@ -19,7 +19,6 @@ const EVENT_CYCLE_MS = 6 * millisecondsInHour;
 /** Serves each source under its id. */
 export function createLayerRouter(environment: FixtureEnvironment): Router {
   const { getNow, startedAt, isAutonomous } = environment;
-  const failingSourceIds = new Set<string>();
   let aircraftFrozenAt: number | undefined;
 
   function getCycleStart(): number {
@@ -51,19 +50,10 @@ export function createLayerRouter(environment: FixtureEnvironment): Router {
     '/feodo-tracker': () => buildBotnetServers(getCycleStart()),
   };
 
-  const router = Router()
-    .post('/control/aircraft/freeze', (_request, response) => {
-      aircraftFrozenAt = getNow();
-      response.sendStatus(204);
-    })
-    .put('/control/outages/:sourceId', (request, response) => {
-      failingSourceIds.add(request.params.sourceId);
-      response.sendStatus(204);
-    })
-    .use('/:sourceId', (request, response, next) => {
-      if (failingSourceIds.has(request.params.sourceId)) response.sendStatus(503);
-      else next();
-    });
+  const router = Router().post('/control/aircraft/freeze', (_request, response) => {
+    aircraftFrozenAt = getNow();
+    response.sendStatus(204);
+  });
   for (const [path, buildBody] of Object.entries(builders)) {
     router.all(path, createHandler(buildBody));
   }

@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
-
 import type { TimePickerProps } from '@/domain/timePicker';
 import { useColors } from '@/hooks/useColors';
 import { FONTS, MIN_TOUCH_SIZE, RADII, SPACING } from '@/lib/theme';
+import type { ReactNode } from 'react';
 
 export function BrowserTimePicker({ value, label, onChange }: TimePickerProps): ReactNode {
   const colors = useColors();

@@ -24,7 +24,8 @@ export function useEditionDate({ kind, periodStart }: BriefPreview): EditionDate
 
   if (kind === 'weekly') {
     const range = `${formatShortDate(startDate)} – ${formatShortDate(addDays(startDate, 6))}`;
-    return { shortDate: range, longDate: range };
+    const unbreakableRange = range.replaceAll(' ', '\u00A0').replace('–', '–\u2060');
+    return { shortDate: unbreakableRange, longDate: range };
   }
   const recentDate = ageInDays === 1 ? t('yesterday') : t('today');
   return {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FailedState } from '@/components/states/FailedState';
-import type { QueryStatus } from '@/components/states/QueryContent';
 import { MessageState } from '@/components/states/MessageState';
+import type { QueryStatus } from '@/components/states/QueryContent';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { isMissingResource } from '@/domain/apiError';
 import { BRIEF_SECTIONS } from '@/domain/briefs';

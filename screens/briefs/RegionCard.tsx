@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { BriefPreview, Region } from '@/adapters/api/generated';
 import { BriefNotice } from '@/components/briefs/BriefNotice';
@@ -16,6 +16,9 @@ import { SPACING } from '@/lib/theme';
 import { DeliveryButton } from './DeliveryButton';
 import { DailyBriefRow, WeeklyDigestRow } from './EditionRows';
 
+/** With large text, the delivery button moves to its own line instead of narrowing the name. */
+const MIN_NAME_WIDTH = 90;
+
 interface RegionCardProps {
   follow: Follow;
   region: Region | undefined;
@@ -27,6 +30,7 @@ export function RegionCard({ follow, region, onEditDelivery }: RegionCardProps):
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const openPaywall = usePaywall();
+  const minWidth = MIN_NAME_WIDTH * useWindowDimensions().fontScale;
 
   function openBrief(brief: BriefPreview): void {
     const showBrief = (): void => navigation.navigate('Brief', { briefId: brief.id });
@@ -38,7 +42,7 @@ export function RegionCard({ follow, region, onEditDelivery }: RegionCardProps):
     <Card style={styles.card}>
       <View style={styles.header}>
         <RegionThumbnail regionId={follow.regionId} size={44} />
-        <AppText role="heading" variant="title" style={styles.name}>
+        <AppText role="heading" variant="title" style={[styles.name, { minWidth }]}>
           {t(`common:regions.${follow.regionId}`)}
         </AppText>
         <DeliveryButton follow={follow} onPress={onEditDelivery} />
@@ -57,7 +61,7 @@ export function RegionCard({ follow, region, onEditDelivery }: RegionCardProps):
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 2 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
   name: { flex: 1, fontSize: 17, lineHeight: 21 },
   daily: { paddingVertical: SPACING.md },
 });

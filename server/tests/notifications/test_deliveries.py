@@ -99,6 +99,20 @@ async def test_retry_waits_for_retry_after(context, push_sender):
     assert await count_attempts_after(context, timedelta(minutes=4)) == 2
 
 
+async def test_only_the_failed_push_of_a_batch_is_retried(context, client, follower, push_sender):
+    class PartlyFailingSender:
+        async def send_push(self, message):
+            is_failing = message.token == "tablet"
+            return PushResult(PushOutcome.RETRYABLE if is_failing else PushOutcome.SENT)
+
+    await put_device(client, follower, "tablet")
+    await deliver_notifications(replace_sender(context, PartlyFailingSender()))
+
+    await count_attempts_after(context, timedelta(minutes=5))
+
+    assert [message.token for message in push_sender.messages] == ["tablet"]
+
+
 async def test_retry_delay_doubles(context, push_sender):
     push_sender.result = PushResult(PushOutcome.RETRYABLE)
     await deliver_notifications(context)

@@ -11,7 +11,6 @@ from sqlmodel import col, select, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.accounts.tables import User
-from tripoint.billing.tables import Entitlement
 from tripoint.briefs.editions import BriefKind, get_current_edition
 from tripoint.briefs.tables import Brief, BriefStatus
 from tripoint.geography.regions import RegionId

@@ -60,6 +60,8 @@ async def send_delivery_batch(context: Context) -> int:
     attempts = list(zip(deliveries, results, strict=True))
     async with context.begin_transaction() as session:
         await record_results(session, attempts, clock.now())
+    # Separately, since a failure that rolled back the results would repeat the whole batch.
+    async with context.begin_transaction() as session:
         await delete_invalid_devices(session, attempts, clock.now())
     return len(deliveries)
 

@@ -1,8 +1,10 @@
 import json
 
 import pytest
+from alembic import command
 from typer.testing import CliRunner
 
+from dev.databases import create_alembic_config, open_temporary_database
 from tripoint.cli import cli
 from tripoint.worker import JOBS_BY_NAME
 
@@ -35,6 +37,33 @@ def test_missing_secret_stops_the_server(environment):
 
     assert result.exit_code == 1
     assert result.stderr == "error: invalid settings: SECRET_KEY: Field required\n"
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected"),
+    [
+        ({"OPERATOR_KEY": "s" * 32}, "OPERATOR_KEY must differ from SECRET_KEY"),
+        ({"DATABASE_URL": "postgresql+psycopg:///tripoint"}, "DATABASE_URL: URL scheme"),
+        ({"GOOGLE_PLAY_KEY_FILE": __file__}, "invalid key or certificate file"),
+        ({"APNS_KEY_FILE": __file__, "APNS_KEY_ID": "a", "APNS_TEAM_ID": "b"}, "invalid key"),
+    ],
+)
+def test_invalid_setting_gives_one_line(environment, overrides, expected):
+    result = invoke_cli("list-sources", environment=environment | overrides)
+
+    [line] = result.stderr.splitlines()
+    assert expected in line
+
+
+def test_database_without_tables_names_the_migration_command(environment):
+    with open_temporary_database("empty") as database_url:
+        command.downgrade(create_alembic_config(database_url), "base")
+
+        result = invoke_cli(
+            "list-sources", environment=environment | {"DATABASE_URL": database_url}
+        )
+
+    assert "alembic upgrade head" in result.stderr
 
 
 def test_parse_source_needs_no_settings(tmp_path):

@@ -1,5 +1,6 @@
 import socket
 
+import httpx
 import pytest
 from fastapi import Request
 
@@ -19,6 +20,18 @@ async def test_unknown_path_has_the_error_shape(client):
     response = await client.get("/unknown")
 
     assert response.json() == {"code": "not_found", "message": "Not Found"}
+
+
+async def test_unexpected_error_has_the_error_shape(app):
+    @app.get("/failure")
+    async def raise_error():
+        raise RuntimeError("internal detail")
+
+    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
+    async with httpx.AsyncClient(transport=transport) as client:
+        response = await client.get("http://api/failure")
+
+    assert response.json() == {"code": "internal_error", "message": "Internal Server Error"}
 
 
 @pytest.mark.parametrize(

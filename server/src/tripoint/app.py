@@ -72,7 +72,8 @@ def serve_app(app: FastAPI, host: str, port: int) -> None:
         http="h11",
         # Access lines would record search terms and the signatures of media URLs.
         access_log=False,
-        log_level="warning",
+        # Without handlers of its own, Uvicorn logs through those of configure_logging.
+        log_config=None,
         # Messages are a few bytes long, and a deflate context costs memory per socket.
         ws_per_message_deflate=False,
         ws_max_size=1024,

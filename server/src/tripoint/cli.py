@@ -2,24 +2,28 @@
 
 import asyncio
 from collections.abc import Awaitable, Callable, Iterable
+from contextlib import suppress
 from pathlib import Path
 from typing import Annotated, Any, NoReturn, TypeVar
 
+import jwt
+import psycopg
 import typer
 from pydantic import ValidationError
 from pydantic_core import to_json
-from sqlalchemy.exc import OperationalError
 
 from tripoint.app import create_app, serve_app
 from tripoint.context import Context, open_context
+from tripoint.database import OUTAGE_ERRORS, describe_outage, has_schema
+from tripoint.errors import ApiError
 from tripoint.ingestion.catalogue import FILE_PARSERS, IMPORTABLE_SOURCES, find_unknown_source_ids
-from tripoint.ingestion.parsing import ParseError, ParseResult
+from tripoint.ingestion.parsing import ParseError, ParseResult, describe_error
 from tripoint.ingestion.polling import import_records
 from tripoint.ingestion.report import build_source_report
 from tripoint.job import run_job
 from tripoint.logs import configure_logging
 from tripoint.news.replay import replay_file
-from tripoint.services import create_services
+from tripoint.services import Services, create_services
 from tripoint.settings import Settings
 from tripoint.worker import JOBS_BY_NAME, run_scheduler
 
@@ -39,21 +43,22 @@ def prepare_process() -> None:
 def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API and the /live WebSocket."""
     settings = load_settings()
-    serve_app(create_app(settings, create_services(settings)), host, port)
+    serve_app(create_app(settings, load_services(settings)), host, port)
 
 
 @cli.command()
 def run_worker() -> None:
     """Poll sources, write briefs and reports, and deliver notifications."""
     settings = load_settings()
-    asyncio.run(run_scheduler(settings, create_services(settings)))
+    asyncio.run(run_scheduler(settings, load_services(settings)))
 
 
 @cli.command("run-job")
 def run_named_job(name: str) -> None:
     """Run one scheduled job now."""
     require_choice("job", name, JOBS_BY_NAME)
-    run_with_context(lambda context: run_job(context, JOBS_BY_NAME[name]))
+    if not run_with_context(lambda context: run_job(context, JOBS_BY_NAME[name])):
+        exit_with_error(f"job {name!r} is running in another process")
 
 
 @cli.command()
@@ -105,28 +110,39 @@ def load_settings() -> Settings:
         settings = Settings()
     except ValidationError as error:
         issues = (
-            f"{'_'.join(map(str, issue['loc'])).upper()}: {issue['msg']}"
+            ": ".join([*(str(part).upper() for part in issue["loc"]), issue["msg"]])
             for issue in error.errors()
         )
         exit_with_error(f"invalid settings: {'; '.join(issues)}")
     if unknown_ids := ", ".join(sorted(find_unknown_source_ids(settings))):
         exit_with_error(f"DISABLED_SOURCES or SOURCE_URLS has unknown source ids: {unknown_ids}")
+    # The API and the worker may start before PostgreSQL does.
+    with suppress(psycopg.OperationalError):
+        if not has_schema(str(settings.database_url)):
+            exit_with_error("the database has no tables; run `alembic upgrade head`")
     return settings
+
+
+def load_services(settings: Settings) -> Services:
+    try:
+        return create_services(settings)
+    except (ValueError, OSError, jwt.InvalidKeyError) as error:
+        exit_with_error(f"invalid key or certificate file: {describe_error(error)}")
 
 
 def run_with_context(action: Callable[[Context], Awaitable[ResultT]]) -> ResultT:
     settings = load_settings()
 
     async def run_action() -> ResultT:
-        async with open_context(settings, create_services(settings)) as context:
+        async with open_context(settings, load_services(settings)) as context:
             return await action(context)
 
     try:
         return asyncio.run(run_action())
-    except ParseError as error:
+    except (ParseError, ApiError) as error:
         exit_with_error(str(error))
-    except OperationalError:
-        exit_with_error("cannot reach PostgreSQL at DATABASE_URL")
+    except OUTAGE_ERRORS as error:
+        exit_with_error(f"PostgreSQL at DATABASE_URL is unavailable: {describe_outage(error)}")
 
 
 def require_choice(kind: str, value: str, choices: Iterable[str]) -> None:

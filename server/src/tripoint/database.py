@@ -5,12 +5,46 @@ from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import URL, Column, Enum, func, make_url
+import psycopg
+from sqlalchemy import URL, Column, Enum, exc, func, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 CONNECT_TIMEOUT_SECONDS = 3
+KEEPALIVE_SECONDS = 5
+UNACKNOWLEDGED_DATA_TIMEOUT_MS = 20_000
+"""By default, a query to a server whose machine has failed waits for 15 minutes."""
+
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # By default, the locks of a worker whose machine has failed are held for two hours.
+    "tcp_keepalives_idle": KEEPALIVE_SECONDS,
+    "tcp_keepalives_interval": KEEPALIVE_SECONDS,
+    # The transaction that holds a job's lock is idle for as long as the job runs.
+    "idle_in_transaction_session_timeout": 0,
+}
+
+OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+"""The server is unreachable or out of resources, or the pool has no free connection."""
+
+
+def is_connection_error(error: Exception) -> bool:
+    """Return whether the connection was lost or refused, so that no statement is at fault."""
+    return isinstance(error, exc.OperationalError) and (
+        error.connection_invalidated or error.statement is None
+    )
+
+
+def describe_outage(error: Exception) -> str:
+    """Return the first line of the driver's message. Later lines can quote a row."""
+    cause = error.orig if isinstance(error, exc.DBAPIError) else error
+    return str(cause).partition("\n")[0]
+
+
+def has_schema(database_url: str) -> bool:
+    with psycopg.connect(database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS) as connection:
+        return connection.execute("SELECT to_regclass('source_state')").fetchone() != (None,)
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -41,7 +75,13 @@ def create_engine(database_url: str, *, pool_size: int, max_overflow: int) -> As
         pool_pre_ping=True,
         # Parameters include email addresses and tokens, which must stay out of logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "keepalives_idle": KEEPALIVE_SECONDS,
+            "keepalives_interval": KEEPALIVE_SECONDS,
+            "tcp_user_timeout": UNACKNOWLEDGED_DATA_TIMEOUT_MS,
+            "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
+        },
     )
 
 

@@ -9,9 +9,9 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
+from tripoint.database import OUTAGE_ERRORS, describe_outage
 from tripoint.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -87,11 +87,14 @@ def register_error_handlers(app: FastAPI) -> None:
         )
         return build_error_response(InvalidRequestError(message))
 
-    @app.exception_handler(database_errors.OperationalError)
-    @app.exception_handler(database_errors.InterfaceError)
-    @app.exception_handler(database_errors.TimeoutError)
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        """Starlette raises the error again after the response, and Uvicorn logs it."""
+        status = HTTPStatus.INTERNAL_SERVER_ERROR
+        return build_error_response(ApiError(status, "internal_error", status.phrase))
+
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
-        logger.warning("database unavailable: %s", type(error).__name__)
+        logger.warning("database unavailable: %s", describe_outage(error))
         return build_error_response(
             ApiError(
                 HTTPStatus.SERVICE_UNAVAILABLE,
@@ -100,3 +103,6 @@ def register_error_handlers(app: FastAPI) -> None:
                 {"Retry-After": "2"},
             )
         )
+
+    for error_type in OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_outage)

@@ -1,8 +1,10 @@
 """The worker process: runs every job at its interval."""
 
 import asyncio
+import logging
 import signal
-from datetime import UTC, datetime
+from contextlib import suppress
+from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
@@ -10,10 +12,11 @@ from tripoint.accounts import jobs as account_jobs
 from tripoint.billing import jobs as billing_jobs
 from tripoint.briefs import jobs as brief_jobs
 from tripoint.channels import jobs as channel_jobs
-from tripoint.context import open_context
+from tripoint.context import Context, open_context
+from tripoint.database import OUTAGE_ERRORS, describe_outage
 from tripoint.incidents import jobs as incident_jobs
 from tripoint.ingestion import jobs as ingestion_jobs
-from tripoint.job import run_job
+from tripoint.job import Job, run_job
 from tripoint.layers import jobs as layer_jobs
 from tripoint.news import jobs as news_jobs
 from tripoint.notifications import jobs as notification_jobs
@@ -22,6 +25,7 @@ from tripoint.settings import Settings
 from tripoint.signals import jobs as signal_jobs
 
 MAX_OVERLAPPING_RUNS = 32
+RETRY_DELAY = timedelta(seconds=30)
 
 JOBS_BY_NAME = {
     job.name: job
@@ -39,6 +43,28 @@ JOBS_BY_NAME = {
     ]
 }
 
+logger = logging.getLogger(__name__)
+
+
+async def run_scheduled_job(context: Context, job: Job) -> None:
+    """Run `job`. After a database outage, retry it unless its next scheduled run is sooner."""
+    # The scheduler would log the cancellation at shutdown as a failure.
+    with suppress(asyncio.CancelledError):
+        while not await attempt_job(context, job):
+            if job.interval <= RETRY_DELAY:
+                return
+            await asyncio.sleep(RETRY_DELAY.total_seconds())
+
+
+async def attempt_job(context: Context, job: Job) -> bool:
+    """Return False if the database was unavailable."""
+    try:
+        await run_job(context, job)
+    except OUTAGE_ERRORS as error:
+        logger.warning("job %s failed: %s", job.name, describe_outage(error))
+        return False
+    return True
+
 
 async def run_scheduler(settings: Settings, services: Services) -> None:
     """Run the jobs until SIGINT or SIGTERM. Each runs once at start, to catch up after downtime."""
@@ -50,7 +76,7 @@ async def run_scheduler(settings: Settings, services: Services) -> None:
         scheduler = AsyncIOScheduler(timezone=UTC)
         for job in JOBS_BY_NAME.values():
             scheduler.add_job(
-                run_job,
+                run_scheduled_job,
                 "interval",
                 args=(context, job),
                 name=job.name,

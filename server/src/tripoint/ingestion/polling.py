@@ -9,6 +9,7 @@ from typing import Any
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.context import Context
+from tripoint.database import is_connection_error
 from tripoint.ingestion.backoff import compute_backoff, parse_retry_after
 from tripoint.ingestion.fetcher import FetchError, FetchRequest, NotModifiedError, Validators
 from tripoint.ingestion.parsing import ParseResult, RecordT, describe_error
@@ -21,6 +22,8 @@ MAX_CONCURRENT_STORES = 4
 """Keeps most of the connection pool free for the other jobs."""
 LEASE_MARGIN = timedelta(minutes=1)
 """Added to a source's timeout. After that, the poll of a killed worker is repeated."""
+MAX_STORE_ATTEMPTS = 10
+STORE_RETRY_DELAY = timedelta(seconds=3)
 
 logger = logging.getLogger(__name__)
 
@@ -71,12 +74,30 @@ async def poll_source(context: Context, source: Source[RecordT], url: str) -> No
             max_body_bytes=source.max_body_bytes,
         )
         try:
-            await store_download(context, source, await source.download_records(context, request))
+            download = await source.download_records(context, request)
+            await store_with_retries(context, source, download)
         except NotModifiedError:
             async with context.begin_transaction() as session:
                 mark_success(context, source, await lock_state(session, source.id))
         except Exception as error:
+            # An edition does not wait for failing feeds, so a database outage must not mark any.
+            if is_connection_error(error):
+                raise
             await record_failure(context, source, error)
+
+
+async def store_with_retries(
+    context: Context, source: Source[RecordT], download: Download[RecordT]
+) -> None:
+    """Keep `download` through a restart of the database, so that it is not fetched again."""
+    for attempt_number in range(1, MAX_STORE_ATTEMPTS + 1):
+        try:
+            await store_download(context, source, download)
+            return
+        except Exception as error:
+            if not is_connection_error(error) or attempt_number == MAX_STORE_ATTEMPTS:
+                raise
+        await asyncio.sleep(STORE_RETRY_DELAY.total_seconds())
 
 
 async def store_download(

@@ -35,6 +35,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactNode {
   const data = useMapData(hasMap ? mapCamera.bounds : WORLD_BOUNDS);
   const selection = useSelection(data.items, mapCamera);
   const selectionKey = selection.itemId ?? selection.clusterItemIds?.join();
+  const hasSelection = selectionKey !== undefined;
   const sources = useMapSources({
     features: data.features,
     aircraft: data.aircraft,
@@ -44,7 +45,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactNode {
   });
 
   useMapFocus(route.params, mapCamera, selection);
-  useHardwareBack(useIsFocused() && selectionKey !== undefined, selection.closeSelection);
+  useHardwareBack(useIsFocused() && hasSelection, selection.closeSelection);
 
   function showDevice(coordinate: Coordinate): void {
     setDeviceCoordinate(coordinate);
@@ -69,7 +70,12 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactNode {
         <MapTopPanel data={data} />
         <View style={styles.controlRow}>
           <View style={styles.notice}>
-            <MapNotice data={data} mapCamera={mapCamera} mapFailure={mapFailure} />
+            <MapNotice
+              data={data}
+              mapCamera={mapCamera}
+              mapFailure={mapFailure}
+              hasSelection={hasSelection}
+            />
           </View>
           <MapControls onOpenLayers={selection.clearSelection} />
         </View>
@@ -78,7 +84,7 @@ export function MapScreen({ route }: TabScreenProps<'Map'>): ReactNode {
         viewport={mapCamera.viewport}
         contentKey={selectionKey}
         control={hasMap && <LocateButton onLocate={showDevice} />}
-        onDismiss={selectionKey ? selection.clearSelection : undefined}
+        onDismiss={hasSelection ? selection.clearSelection : undefined}
         onHeightChange={setSheetHeight}
       >
         {(measurer) => (

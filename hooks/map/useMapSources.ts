@@ -16,6 +16,7 @@ import {
   SELECTED_SHAPE_SOURCE,
   SELECTION_SOURCE,
   type SourceDefinition,
+  SPARSE_AIRCRAFT_SOURCE,
   TRACK_SOURCE,
 } from '@/lib/map/sources';
 
@@ -48,8 +49,9 @@ export function useMapSources(content: MapContent): MapSource[] {
     useSource(TRACK_SOURCE, aircraft),
     useFeatureSource('siteDots', features, scale),
     useSource(DEVICE_SOURCE, deviceCoordinate ? [deviceCoordinate] : []),
+    useSource(SPARSE_AIRCRAFT_SOURCE, scale === 'world' ? labeledAircraft : []),
     useFeatureSource('markers', features, scale),
-    useSource(AIRCRAFT_SOURCE, labeledAircraft),
+    useSource(AIRCRAFT_SOURCE, scale === 'world' ? [] : labeledAircraft),
     useFeatureSource('news', features, scale),
     useSource(SELECTION_SOURCE, selectedItems),
   ];

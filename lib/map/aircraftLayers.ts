@@ -8,7 +8,7 @@ import { FEATURE_COLOR, LABEL_FONT } from './markerLayers';
 
 /** The glyph points north-east. */
 const GLYPH_HEADING_DEG = 45;
-const OVERLAP_MIN_ZOOM = 2;
+const TRACK_MIN_ZOOM = 2;
 const LABEL_MIN_ZOOM = 4;
 
 const ICON_LAYOUT: SymbolLayerSpecification['layout'] = {
@@ -17,20 +17,23 @@ const ICON_LAYOUT: SymbolLayerSpecification['layout'] = {
   'icon-rotate': ['-', ['get', 'headingDeg'], GLYPH_HEADING_DEG],
 };
 
-export function buildAircraftLayers(colors: Palette): StyleLayer[] {
+/** Leaves out an aircraft that would overlap another, or a symbol drawn above it. */
+export function buildSparseAircraftLayers(): StyleLayer[] {
   return [
     {
-      // At world zoom, an aircraft that would cover another symbol is left out.
-      id: 'aircraft-sparse',
+      id: 'sparse-aircraft',
       type: 'symbol',
-      maxzoom: OVERLAP_MIN_ZOOM,
       layout: ICON_LAYOUT,
       paint: { 'icon-color': FEATURE_COLOR },
     },
+  ];
+}
+
+export function buildAircraftLayers(colors: Palette): StyleLayer[] {
+  return [
     {
       id: 'aircraft',
       type: 'symbol',
-      minzoom: OVERLAP_MIN_ZOOM,
       layout: { ...ICON_LAYOUT, 'icon-allow-overlap': true },
       paint: { 'icon-color': FEATURE_COLOR },
     },
@@ -55,7 +58,7 @@ export function buildTrackLayers(): StyleLayer[] {
     {
       id: 'aircraft-track',
       type: 'line',
-      minzoom: OVERLAP_MIN_ZOOM,
+      minzoom: TRACK_MIN_ZOOM,
       layout: { 'line-cap': 'round', 'line-join': 'round' },
       paint: { 'line-color': FEATURE_COLOR, 'line-width': 1.75, 'line-opacity': 0.4 },
     },

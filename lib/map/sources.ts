@@ -6,7 +6,7 @@ import { isFeature, type MapItem } from '@/domain/map/items';
 import type { Coordinate, MapSource, StyleLayer } from '@/domain/map/mapView';
 import type { Palette } from '@/lib/theme';
 
-import { buildAircraftLayers, buildTrackLayers } from './aircraftLayers';
+import { buildAircraftLayers, buildSparseAircraftLayers, buildTrackLayers } from './aircraftLayers';
 import {
   buildClusterLayers,
   buildSeverityEdgeColor,
@@ -117,6 +117,13 @@ export const AIRCRAFT_SOURCE: SourceDefinition<LabeledAircraft> = {
   hitboxSize: HALO_HITBOX_SIZE,
   convertItem: (aircraft, colors) => toAircraftPoint(aircraft, colors, aircraft.altitudeLabel),
   buildLayers: buildAircraftLayers,
+};
+
+/** Replaces AIRCRAFT_SOURCE at world scale, where it lies under the clusters. */
+export const SPARSE_AIRCRAFT_SOURCE: SourceDefinition<LabeledAircraft> = {
+  ...AIRCRAFT_SOURCE,
+  id: 'sparse-aircraft',
+  buildLayers: buildSparseAircraftLayers,
 };
 
 /** Draws the selected item again on top, so that it shows even while it is inside a cluster. */

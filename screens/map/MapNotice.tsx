@@ -14,10 +14,17 @@ interface MapNoticeProps {
   data: MapData;
   mapCamera: MapCamera;
   mapFailure: MapFailureState;
+  /** Hides the coverage notice, which would cover the selected item. */
+  hasSelection: boolean;
 }
 
 /** Gives the most important reason why the map shows less than is happening, if there is one. */
-export function MapNotice({ data, mapCamera, mapFailure }: MapNoticeProps): ReactNode {
+export function MapNotice({
+  data,
+  mapCamera,
+  mapFailure,
+  hasSelection,
+}: MapNoticeProps): ReactNode {
   const { t } = useTranslation(['map', 'common']);
   const isOnline = useIsOnline();
 
@@ -39,7 +46,8 @@ export function MapNotice({ data, mapCamera, mapFailure }: MapNoticeProps): Reac
   }
 
   const areas = data.visibleLayers.find(({ id }) => id === 'us_incidents')?.coverageAreas;
-  if (!areas || !isUncoveredView(mapCamera.camera, mapCamera.bounds, areas)) return null;
+  if (hasSelection || !areas || !isUncoveredView(mapCamera.camera, mapCamera.bounds, areas))
+    return null;
   const areaNames = [...new Set(areas.map(({ name }) => name))].join(', ');
   return (
     <Banner

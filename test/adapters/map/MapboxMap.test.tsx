@@ -21,6 +21,7 @@ import {
   FEATURE_SOURCES,
   SELECTED_SHAPE_SOURCE,
   SELECTION_SOURCE,
+  SPARSE_AIRCRAFT_SOURCE,
   TRACK_SOURCE,
 } from '@/lib/map/sources';
 import { PALETTES } from '@/lib/theme';
@@ -106,6 +107,7 @@ test('the library accepts every layer of every source', async () => {
   const sources = [
     ...Object.values(FEATURE_SOURCES),
     AIRCRAFT_SOURCE,
+    SPARSE_AIRCRAFT_SOURCE,
     TRACK_SOURCE,
     DEVICE_SOURCE,
     SELECTED_SHAPE_SOURCE,

@@ -27,7 +27,7 @@ def apns_settings(upstream, tmp_path):
         apns_key_file=key_file,
         apns_key_id="KEY1",
         apns_team_id="TEAM1",
-        apns_topic="com.example.tripoint",
+        application_id="com.example.tripoint",
         apns_url=upstream.get_url("/"),
     )
 

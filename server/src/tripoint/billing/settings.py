@@ -1,12 +1,11 @@
 from typing import Self
 
-from pydantic import BaseModel, FilePath, HttpUrl, model_validator
+from pydantic import FilePath, HttpUrl, model_validator
+
+from tripoint.application_settings import ApplicationSettings
 
 
-class BillingSettings(BaseModel):
-    application_id: str = "app.tripoint.mobile"
-    """The iOS bundle identifier and the Android package name."""
-
+class BillingSettings(ApplicationSettings):
     apple_root_certificate_file: FilePath | None = None
     """Apple Root CA - G3 in DER format. Without it, App Store purchases are refused."""
     apple_app_id: int | None = None

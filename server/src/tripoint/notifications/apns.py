@@ -40,7 +40,7 @@ class ApnsSender:
             httpx.URL(str(self._settings.apns_url), path=f"/3/device/{message.token}"),
             headers={
                 "authorization": f"bearer {provider_token}",
-                "apns-topic": self._settings.apns_topic,
+                "apns-topic": self._settings.application_id,
                 "apns-push-type": "alert",
                 "apns-priority": "10",
                 "apns-expiration": str(int(message.expires_at.timestamp())),

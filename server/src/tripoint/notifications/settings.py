@@ -1,15 +1,15 @@
 from typing import Self
 
-from pydantic import BaseModel, FilePath, HttpUrl, model_validator
+from pydantic import FilePath, HttpUrl, model_validator
+
+from tripoint.application_settings import ApplicationSettings
 
 
-class NotificationSettings(BaseModel):
+class NotificationSettings(ApplicationSettings):
     apns_key_file: FilePath | None = None
     """The .p8 signing key. Without it, iOS devices get no pushes."""
     apns_key_id: str = ""
     apns_team_id: str = ""
-    apns_topic: str = ""
-    """The app's bundle identifier."""
     apns_url: HttpUrl = HttpUrl("https://api.push.apple.com")
 
     fcm_service_account_file: FilePath | None = None
@@ -18,6 +18,6 @@ class NotificationSettings(BaseModel):
 
     @model_validator(mode="after")
     def require_apns_identifiers(self) -> Self:
-        if self.apns_key_file and not (self.apns_key_id and self.apns_team_id and self.apns_topic):
-            raise ValueError("APNS_KEY_FILE requires APNS_KEY_ID, APNS_TEAM_ID and APNS_TOPIC")
+        if self.apns_key_file and not (self.apns_key_id and self.apns_team_id):
+            raise ValueError("APNS_KEY_FILE requires APNS_KEY_ID and APNS_TEAM_ID")
         return self

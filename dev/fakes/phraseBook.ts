@@ -42,6 +42,17 @@ const FRENCH_BY_PATTERN = {
     'Une frappe de missile prive Kharkiv d’électricité',
   'Kharkiv power grid damaged in {overnight|dawn|fresh} missile strike':
     'Le réseau électrique de Kharkiv endommagé par une frappe de missile',
+  'US sanctions shipping network over illicit oil sales':
+    'Washington sanctionne un réseau maritime pour ventes illicites de pétrole',
+  "Wage deal ends dockworkers' strike at Rotterdam port":
+    'Un accord salarial met fin à la grève des dockers de Rotterdam',
+  'Strait of Hormuz tanker insurance premiums jump':
+    'Les primes d’assurance des pétroliers bondissent dans le détroit d’Ormuz',
+  'Rebel offensive advances towards Goma outskirts':
+    'L’offensive rebelle progresse vers les abords de Goma',
+  'Khartoum bridge retaken by army after offensive':
+    'L’armée reprend un pont de Khartoum après une offensive',
+  'Assault near Kharkiv repelled by defending troops': 'Un assaut repoussé près de Kharkiv',
 };
 
 export const FRENCH_PHRASES = new Map(

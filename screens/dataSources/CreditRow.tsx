@@ -7,6 +7,8 @@ import { joinDetails } from '@/lib/formatters';
 
 import { PUBLIC_DOMAIN } from './credits';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface CreditRowProps {
   name: string;
   url: string;
@@ -23,7 +25,7 @@ export function CreditRow({ name, url, license, description }: CreditRowProps): 
     <SettingsRow
       role="link"
       title={name}
-      description={joinDetails([description, licenseName])}
+      description={joinDetails([description, licenseName?.replaceAll(' ', NO_BREAK_SPACE)])}
       onPress={() => navigation.navigate('Browser', { url, title: name })}
     />
   );

@@ -35,5 +35,5 @@ export function RegionsStep(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  content: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm },
 });

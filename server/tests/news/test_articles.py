@@ -33,7 +33,12 @@ def test_removes_labels_and_publisher_suffixes(title):
 
 
 @pytest.mark.parametrize(
-    "title", ["Live music returns to the port", "Port reopens after storm - but not for long"]
+    "title",
+    [
+        "Live music returns to the port",
+        "The port should reopen | Editorial",
+        "Port reopens after storm - but not for long",
+    ],
 )
 def test_keeps_words_that_belong_to_the_headline(title):
     assert convert_item(title).title == title

@@ -60,6 +60,13 @@ async def test_story_gets_its_category_location_and_regions(context, client):
     assert story["regionIds"] == ["europe", "russia_caucasus"]
 
 
+@pytest.mark.parametrize("query", ["ukraine", "evacuati"])
+async def test_story_is_found_by_its_country_or_an_incomplete_word(context, client, query):
+    await commit_articles(context, build_test_articles(["Evacuation ordered in Odesa"] * 3))
+
+    assert len((await client.get("/stories", params={"query": query})).json()["items"]) == 1
+
+
 async def test_pending_story_publishes_no_change(context):
     assert await collect_topics(context, build_test_articles(FERRY_TITLES[:2])) == set()
 

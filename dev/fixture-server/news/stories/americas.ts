@@ -71,6 +71,21 @@ export const NORTH_AMERICA: StoryScript[] = [
     'Marathon course record broken in Houston {by debutant|despite rain}',
     'Houston marathon winner breaks course record',
   ],
+  [
+    'security',
+    'Wildfire forces {canyon|overnight} evacuations near San Diego',
+    'San Diego homes evacuated as wildfire spreads',
+  ],
+  [
+    'business',
+    'Detroit carmaker recalls {200,000|thousands of} pickup trucks',
+    'Pickup trucks recalled by Detroit carmaker',
+  ],
+  [
+    'politics',
+    'Court orders new Ohio {election|congressional election} map',
+    'Ohio election map must be redrawn, court orders',
+  ],
 ];
 
 export const CENTRAL_AMERICA_CARIBBEAN: StoryScript[] = [
@@ -161,5 +176,15 @@ export const SOUTH_AMERICA: StoryScript[] = [
     'scitech',
     'Chile telescope {spots|detects} water vapour on distant planet',
     'Astronomers in Chile find water vapour on distant planet',
+  ],
+  [
+    'security',
+    'Rescuers reach {remote|hillside} Bolivia village buried by landslide',
+    'Landslide buries village in Bolivia as rescuers dig',
+  ],
+  [
+    'politics',
+    'Paraguay senate backs campaign finance {law|reform}',
+    'Campaign finance bill clears Paraguayan senate',
   ],
 ];

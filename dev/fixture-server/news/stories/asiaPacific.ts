@@ -89,6 +89,16 @@ export const SOUTH_ASIA: StoryScript[] = [
     "Sri Lanka's credit rating upgraded {after debt deal|as economy recovers}",
     'Credit rating upgrade boosts Sri Lankan bonds',
   ],
+  [
+    'security',
+    'Factory fire injures {14|dozens of} workers in Lahore',
+    'Workers injured in Lahore factory blaze',
+  ],
+  [
+    'entertainment',
+    'Mumbai film studio {restores|digitises} 300 classic musicals',
+    'Classic film musicals preserved by Mumbai studio',
+  ],
 ];
 
 export const EAST_ASIA: StoryScript[] = [
@@ -214,6 +224,16 @@ export const SOUTHEAST_ASIA: StoryScript[] = [
     'business',
     'Indonesia cuts nickel mining quota to {support|prop up} prices',
     'Nickel mining quota cut by Indonesia',
+  ],
+  [
+    'nuclear',
+    'Vietnam revives plan for {two|coastal} nuclear plants',
+    'Nuclear plant plan revived by Vietnam',
+  ],
+  [
+    'scitech',
+    'Scientists date Laos cave fossils to {80,000|almost 80,000} years',
+    'Laos cave fossils are 80,000 years old, scientists say',
   ],
 ];
 

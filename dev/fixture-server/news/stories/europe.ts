@@ -86,6 +86,21 @@ export const EUROPE: StoryScript[] = [
     'Stockholm researchers unveil {sodium|low-cost sodium} battery breakthrough',
     'Sodium battery breakthrough claimed by Stockholm researchers',
   ],
+  [
+    'security',
+    'Hackers steal {patient|millions of patient} records in Norway data breach',
+    'Norwegian patient records exposed in data breach',
+  ],
+  [
+    'scitech',
+    'Fusion experiment in Oxford sets plasma {duration|endurance} record',
+    'Oxford scientists claim plasma record in fusion experiment',
+  ],
+  [
+    'entertainment',
+    'Debut novelist {wins|takes} Edinburgh book prize',
+    'Edinburgh book prize goes to debut novelist',
+  ],
 ];
 
 export const RUSSIA_CAUCASUS: StoryScript[] = [

@@ -9,9 +9,9 @@ export const FEATURED_STORIES: [ageMinutes: number, script: StoryScript][] = [
       'Odesa port reopens and grain exports resume after drone attack',
       'Grain exports resume at Odesa after drone attack closure',
       'Odesa grain shipments restart two days after drone attack',
-      'Grain exports resume from Odesa after {two-day|48-hour|wartime} port closure',
+      'Odesa grain exports resume {under air defence cover|as navy clears mines|as military guards port}',
       '{Ships|Freighters|Convoys} leave Odesa under naval escort as grain exports resume',
-      'Odesa resumes grain exports as {navy|military|air defence} guards port',
+      'Grain exports resume from Odesa after {wartime|48-hour|two-day} port closure',
     ],
   ],
   [

@@ -56,6 +56,16 @@ export const MIDDLE_EAST: StoryScript[] = [
     "Fuel loading begins at Türkiye's {second|newest} nuclear reactor",
     'Turkish nuclear reactor begins loading fuel',
   ],
+  [
+    'security',
+    'Police in Kuwait dismantle {drug|cross-border drug} smuggling ring',
+    'Drug smuggling ring dismantled by Kuwaiti police',
+  ],
+  [
+    'business',
+    'Qatar signs {20-year|long-term} gas supply contract',
+    'Gas supply contract signed by Qatari exporter',
+  ],
 ];
 
 export const NORTH_AFRICA: StoryScript[] = [
@@ -146,6 +156,16 @@ export const WEST_CENTRAL_AFRICA: StoryScript[] = [
     'sanctions',
     'Sanctions target {coltan|illegal coltan} smugglers in DR Congo',
     'DR Congo coltan smugglers placed under sanctions',
+  ],
+  [
+    'scitech',
+    'Undersea internet cable {lands|comes ashore} in Liberia',
+    'Liberia gets second undersea internet cable',
+  ],
+  [
+    'sanctions',
+    'Guinea junta leaders face travel {sanctions|and banking sanctions}',
+    'Travel sanctions placed on junta leaders in Guinea',
   ],
 ];
 

@@ -16,6 +16,8 @@ SUFFIX_PATTERN = re.compile(r" ([-–—|]) ((?:(?! [-–—|] ).)+)$")
 LABEL_PATTERN = re.compile(rf"{LABEL}|.+ live", re.IGNORECASE)
 NON_ALPHANUMERIC_PATTERN = re.compile(r"[\W_]+")
 MAX_SUFFIX_WORD_COUNT = 5
+OPINION_LABELS = {"opinion", "editorial", "letter", "letters"}
+"""These stay, because they tell clustering that the article is no report."""
 
 
 def clean_headline(title: str, publisher_names: str) -> str:
@@ -36,7 +38,7 @@ def is_suffix(match: re.Match[str], publisher_names: str) -> bool:
     if len(text.split()) > MAX_SUFFIX_WORD_COUNT or len(text) > match.start():
         return False
     if separator == "|" or LABEL_PATTERN.fullmatch(text):
-        return True
+        return text.lower() not in OPINION_LABELS
     name = compact_text(text).removeprefix("the").removesuffix("news")
     return name in compact_text(publisher_names)
 

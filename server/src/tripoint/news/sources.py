@@ -23,6 +23,8 @@ QUIET_POLL_INTERVAL = timedelta(minutes=30)
 IDLE_TIME_DIVISOR = 60
 """Between the two limits, each hour without a new item adds a minute to the poll interval."""
 STALE_AFTER = timedelta(days=7)
+MAX_ARTICLES_PER_POLL = 1000
+"""Bounds how long one feed can hold the clustering lock."""
 
 FILE_PARSERS: dict[str, Callable[[bytes], ParseResult[Any]]] = {"news-feeds": parse_feed}
 
@@ -43,10 +45,10 @@ class NewsFeedSource(Source[FeedItem]):
         await store_articles(context, session, self.feed.language, articles)
 
     def build_articles(self, items: Iterable[FeedItem], now: datetime) -> list[Article]:
-        """Return the articles oldest first, with only the latest version of a repeated item."""
+        """Return the newest articles, oldest first, with one version of a repeated item."""
         articles = [build_article(self.feed, item, self.wire_detector, now) for item in items]
         articles.sort(key=lambda article: article.published_at)
-        articles_by_url = {article.url: article for article in articles}
+        articles_by_url = {article.url: article for article in articles[-MAX_ARTICLES_PER_POLL:]}
         return list({article.id: article for article in articles_by_url.values()}.values())
 
     def get_record_time(self, record: FeedItem) -> datetime | None:

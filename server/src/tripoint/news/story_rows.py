@@ -30,6 +30,8 @@ class StoryRows:
 
 def build_story_rows(cluster: Cluster, language: str) -> StoryRows:
     source_count = count_sources(cluster.articles)
+    subject_columns = build_subject_columns(source_count.independent_articles)
+    titles = [article.title for article in cluster.articles]
     story = {
         "id": cluster.id,
         "merged_ids": list(cluster.merged_ids),
@@ -37,9 +39,9 @@ def build_story_rows(cluster: Cluster, language: str) -> StoryRows:
         "headline": choose_headline(cluster),
         "first_seen": cluster.first_seen,
         "last_seen": cluster.last_seen,
-        "search_text": build_search_text(article.title for article in cluster.articles),
+        "search_text": build_search_text([*titles, subject_columns["location_name"] or ""]),
         **build_corroboration_columns(cluster, source_count.independent_articles),
-        **build_subject_columns(source_count.independent_articles),
+        **subject_columns,
     }
     sources = [
         build_source_row(cluster, article, source_count.duplicates.get(article.id))

@@ -11,9 +11,11 @@ from tripoint.generation.origin import TextOrigin
 from tripoint.news.categories import Category
 
 SEARCH_CONFIGURATION = "english"
-SEARCH_VECTOR = Column(
-    "search_vector", TSVECTOR, Computed(f"to_tsvector('{SEARCH_CONFIGURATION}', search_text)")
+# The unstemmed words let an incomplete word match when it is longer than the stem.
+SEARCH_EXPRESSION = (
+    f"to_tsvector('{SEARCH_CONFIGURATION}', search_text) || to_tsvector('simple', search_text)"
 )
+SEARCH_VECTOR = Column("search_vector", TSVECTOR, Computed(SEARCH_EXPRESSION))
 IS_VERIFIED = text("status = 'verified'")
 
 

@@ -1,5 +1,7 @@
 from dataclasses import replace
 
+import pytest
+
 from tests.support.articles import (
     FERRY_TITLES,
     build_test_article,
@@ -59,6 +61,17 @@ def test_earlier_article_on_the_same_topic_is_not_a_source():
     [story] = list_verified([preview, *reports])
 
     assert story.articles == reports
+
+
+@pytest.mark.parametrize(("section", "verified_count"), [("world", 1), ("opinion", 0)])
+def test_loosely_worded_article_verifies_only_as_a_report(section, verified_count):
+    title = (
+        "Lombok ferry sinking: grieving relatives blame operator, inspectors, harbour rules, greed"
+    )
+    third_article = build_test_article(title, url=f"https://news.example/{section}/ferry")
+    reports = build_test_articles(FERRY_TITLES[:2], age_hours=12)
+
+    assert len(list_verified([*reports, third_article])) == verified_count
 
 
 def test_retitle_to_the_opposite_withdraws_the_source():

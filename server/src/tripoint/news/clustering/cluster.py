@@ -1,5 +1,6 @@
 """The in-memory form of a story."""
 
+import re
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field
@@ -10,11 +11,19 @@ from uuid import UUID
 from tripoint.news.articles import Article
 from tripoint.news.clustering.terms import Terms
 
+COMMENTARY_SECTION_PATTERN = re.compile(r"/(?:opinions?|comment\w*|editorials?|live|liveblog)/")
+
 
 @dataclass(frozen=True, slots=True)
 class Member:
     article: Article
     terms: Terms
+
+    @property
+    def is_plain_report(self) -> bool:
+        """A column or a live page follows a topic, however plain its headline is."""
+        is_commentary = COMMENTARY_SECTION_PATTERN.search(self.article.url)
+        return self.terms.is_plain_report and not is_commentary
 
 
 @dataclass(eq=False, slots=True)

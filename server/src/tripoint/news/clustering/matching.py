@@ -26,7 +26,7 @@ CORE_TOKEN_COUNT = 5
 MIN_MATCH_COSINE = 0.3
 """Rejects a headline that resembles only an outlying member of the story."""
 
-MIN_MERGE_COSINE = 0.33
+MIN_MERGE_COSINE = 0.3
 """Keeps apart two stories that have only one bridging headline in common."""
 
 MIN_VERIFIED_MERGE_COSINE = 0.42

@@ -30,7 +30,7 @@ def choose_headline(cluster: Cluster) -> str:
 def is_displayable(member: Member) -> bool:
     """A question states nothing, and a state's wording should not speak for other outlets."""
     is_short = len(member.article.title) <= MAX_DISPLAYED_LENGTH
-    return is_short and member.terms.is_plain_report and not member.article.is_state_owned
+    return is_short and member.is_plain_report and not member.article.is_state_owned
 
 
 def score_wording(tokens: frozenset[str], token_counts: Counter[str]) -> float:

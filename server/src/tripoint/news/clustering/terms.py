@@ -43,7 +43,7 @@ class Terms:
     @cached_property
     def locations(self) -> set[LocationKey]:
         """Each location below the level of a country, and each country named or implied."""
-        locations = set()
+        locations: set[LocationKey] = set()
         for mention in self._mentions:
             if mention.kind not in (LocationKind.COUNTRY, LocationKind.DEMONYM):
                 locations.add((mention.kind, mention.name))
@@ -53,7 +53,7 @@ class Terms:
 
     @cached_property
     def claims(self) -> set[Claim]:
-        """The sides that the headline takes: a negation, one of two opposites, who acted on whom."""
+        """The sides taken: a negation, one of two opposites, or who acted on whom."""
         negated_tokens = self._find_negated_tokens()
         claims = {(token, False) for token in negated_tokens} | {
             (subject, side != (word.token in negated_tokens))

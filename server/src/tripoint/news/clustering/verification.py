@@ -13,7 +13,7 @@ from uuid import uuid4
 
 from tripoint.news.clustering.cluster import Cluster, Member
 from tripoint.news.clustering.conflicts import has_conflict
-from tripoint.news.clustering.index import StoryIndex
+from tripoint.news.clustering.index import MIN_CORPUS_SIZE, StoryIndex
 from tripoint.news.clustering.matching import MATCH_WINDOW
 from tripoint.news.clustering.terms import Terms
 from tripoint.news.independence import get_publication_order, group_reprints
@@ -23,14 +23,22 @@ MIN_SOURCE_COUNT = 3
 MIN_AGREEMENT = 0.3
 """The IDF-weighted cosine of two plain reports that are published at the same time."""
 
-MIN_INDIRECT_AGREEMENT = 0.5
+MIN_INDIRECT_AGREEMENT = 0.55
 """Applies if one headline is no plain report, or if the two share only names and locations."""
 
 MAX_DELAY_PENALTY = 0.1
 """Added over MATCH_WINDOW, because a later headline is more often about a later event."""
 
+MAX_VOLUME_PENALTY = 0.1
+"""Added as the index grows to BUSY_CORPUS_SIZE, because more headlines agree by coincidence."""
+
+BUSY_CORPUS_SIZE = 4000
+
 ENTITY_WEIGHT = 2
 """A name or a location identifies an event better than another word of the same frequency."""
+
+Origin = set[str | int]
+"""An article's owner and reprint group. Independent articles have disjoint origins."""
 
 
 def verify_cluster(index: StoryIndex, cluster: Cluster) -> list[Cluster]:
@@ -38,7 +46,8 @@ def verify_cluster(index: StoryIndex, cluster: Cluster) -> list[Cluster]:
 
     A story starts with its quorum, so earlier articles on the same topic stay pending.
     """
-    if len(cluster.members) == 1 and not cluster.is_verified:
+    owner_count = len({article.owner_group for article in cluster.articles})
+    if owner_count < MIN_SOURCE_COUNT and not cluster.is_verified:
         return [cluster]
     members = sorted(cluster.members, key=lambda member: get_publication_order(member.article))
     origins = list_origins(members)
@@ -49,10 +58,6 @@ def verify_cluster(index: StoryIndex, cluster: Cluster) -> list[Cluster]:
     quorum_ids = frozenset(members[position].article.id for position in quorum)
     story = replace(cluster, members=included, quorum_ids=quorum_ids)
     return [story, Cluster(uuid4(), excluded)] if excluded else [story]
-
-
-Origin = set[str | int]
-"""An article's owner and reprint group. Independent articles have disjoint origins."""
 
 
 def list_origins(members: Sequence[Member]) -> list[Origin]:
@@ -101,15 +106,16 @@ def is_same_event(index: StoryIndex, left: Member, right: Member) -> bool:
     delay = abs(left.article.published_at - right.article.published_at)
     if delay > MATCH_WINDOW:
         return False
-    threshold = get_min_agreement(left.terms, right.terms) + MAX_DELAY_PENALTY * (
-        delay / MATCH_WINDOW
-    )
+    delay_penalty = MAX_DELAY_PENALTY * (delay / MATCH_WINDOW)
+    volume = (index.corpus_size - MIN_CORPUS_SIZE) / (BUSY_CORPUS_SIZE - MIN_CORPUS_SIZE)
+    threshold = get_min_agreement(left, right) + delay_penalty + MAX_VOLUME_PENALTY * min(volume, 1)
     agreement = measure_agreement(index, left.terms, right.terms)
     return agreement >= threshold and not has_conflict([left.terms], [right.terms])
 
 
-def get_min_agreement(left: Terms, right: Terms) -> float:
-    shared_action = (left.tokens & right.tokens) - left.entity_tokens - right.entity_tokens
+def get_min_agreement(left: Member, right: Member) -> float:
+    entity_tokens = left.terms.entity_tokens | right.terms.entity_tokens
+    shared_action = (left.terms.tokens & right.terms.tokens) - entity_tokens
     is_direct = shared_action and left.is_plain_report and right.is_plain_report
     return MIN_AGREEMENT if is_direct else MIN_INDIRECT_AGREEMENT
 

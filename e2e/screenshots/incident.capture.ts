@@ -12,14 +12,17 @@ import {
 import { grantPremium } from '../support/premium';
 import { expect, test } from '../support/test';
 
-const MAP_RENDER_MS = 4000;
+const MAX_PLAIN_PNG_BYTES = 2000;
 const INCIDENT_ROUTE = `${SERVER_URLS.apiUrl}/incidents/*`;
 
 test.beforeEach(({ backend }) => ingestIncidents(backend));
 
+/** Waits until the marker's area has detail, which makes its PNG larger than a plain one. */
 async function waitForMiniMap(page: Page) {
-  await page.waitForLoadState('networkidle');
-  await page.waitForTimeout(MAP_RENDER_MS);
+  const clip = { x: page.viewportSize()!.width / 2 - 30, y: 80, width: 60, height: 60 };
+  await expect
+    .poll(async () => (await page.screenshot({ clip })).length, { timeout: 60_000 })
+    .toBeGreaterThan(MAX_PLAIN_PNG_BYTES);
 }
 
 function scrollToCenter(locator: Locator) {

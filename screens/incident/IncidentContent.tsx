@@ -49,9 +49,9 @@ export function IncidentContent({ incident, query }: IncidentContentProps): Reac
       }
     >
       <StaleBanner query={query} style={styles.banner} />
-      <TranslationNotice language={INCIDENT_LANGUAGE} style={styles.banner} />
       <IncidentHeading incident={incident} />
       <UnitSection incident={incident} />
+      <TranslationNotice language={INCIDENT_LANGUAGE} style={styles.notice} />
       <ReportCard incident={incident} />
       <MediaSections incident={incident} isFetching={query.isFetching} />
       <TimelineSection entries={incident.timeline} />
@@ -64,5 +64,6 @@ export function IncidentContent({ incident, query }: IncidentContentProps): Reac
 
 const styles = StyleSheet.create({
   banner: { marginBottom: SPACING.lg },
+  notice: { marginTop: SPACING.lg },
   credit: { marginTop: SPACING.xl },
 });

@@ -7,10 +7,17 @@ import type { Camera } from '@/domain/map/mapView';
 import { expect } from './test';
 
 /** Set by the preview's map. These functions read its canvas, which has no DOM. */
-declare const window: { tripointMap?: MapLibre };
+declare const window: { tripointMap?: MapLibre; tripointMiniMap?: MapLibre };
 
 export async function waitForMapIdle(page: Page) {
   await page.waitForFunction(() => window.tripointMap?.loaded() && !window.tripointMap.isMoving());
+}
+
+export async function waitForMiniMap(page: Page) {
+  await page.waitForFunction(() => {
+    const map = window.tripointMiniMap;
+    return map?.getLayer('marker-ring') !== undefined && map.loaded();
+  });
 }
 
 export function getCamera(page: Page) {

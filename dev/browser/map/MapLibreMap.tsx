@@ -10,8 +10,9 @@ import { buildBasemapLayers } from './basemapStyle';
 import { createMap, findPress, loadImages, setLayer, setSource } from './mapLibre';
 
 declare global {
-  /** The interactive map, whose canvas end-to-end tests cannot inspect through the DOM. */
+  // For end-to-end tests, which cannot inspect a canvas through the DOM.
   var tripointMap: MapLibre | undefined;
+  var tripointMiniMap: MapLibre | undefined;
 }
 
 /** The browser preview's stand-in for Mapbox. It needs no token and no network. */
@@ -42,7 +43,7 @@ export function MapLibreMap(props: MapViewProps): ReactNode {
       () => {
         createdMap.on('move', () => handleMove(createdMap));
         createdMap.on('click', (event) => handleClick(event));
-        if (initialProps.isInteractive) globalThis.tripointMap = createdMap;
+        globalThis[initialProps.isInteractive ? 'tripointMap' : 'tripointMiniMap'] = createdMap;
         setMap(createdMap);
       },
       (error) => isRemoved || handleError(error),

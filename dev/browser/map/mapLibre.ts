@@ -14,6 +14,7 @@ import {
   type LayerSpecification,
   Map as MapLibre,
   type MapMouseEvent,
+  setWorkerCount,
   setWorkerUrl,
 } from 'maplibre-gl';
 
@@ -23,6 +24,8 @@ import { BASEMAP_SOURCES, drawGridImage, GRID_IMAGE_ID } from './basemapStyle';
 const MAX_MINI_MAP_ZOOM = 9.2;
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
+// With the default of one worker, markers wait until the base map has been parsed.
+setWorkerCount(3);
 
 export function createMap(
   container: HTMLElement,

@@ -99,10 +99,11 @@ test('Map, Premium with every layer', async ({ page, backend, captureMap, closeS
   await captureMap('world');
 });
 
-test('Map, loading and failed', async ({ page, t, captureMap }) => {
+test('Map, loading and failed', async ({ page, t, captureMap, captureScreen }) => {
   await page.route(`${SERVER_URLS.apiUrl}/layers`, () => {});
   await page.goto('/map');
-  await captureMap('loading');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen('map-loading');
 
   await page.getByRole('button', { name: t('common:actions.retry') }).waitFor({ timeout: 90_000 });
   await captureMap('failed');

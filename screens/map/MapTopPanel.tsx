@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SettingsButton } from '@/components/layout/SettingsButton';
 import { AppText } from '@/components/ui/AppText';
@@ -14,6 +14,9 @@ import { RADII, SPACING } from '@/lib/theme';
 import { DotLabel } from './DotLabel';
 import { useFloatingStyles } from './layout';
 import { TimeRangeControl } from './TimeRangeControl';
+
+/** On a narrower screen, or with larger text, the badge has room only for the age. */
+const FULL_BADGE_MIN_WIDTH = 360;
 
 export function MapTopPanel({ data: { visibleLayers, status } }: { data: MapData }): ReactNode {
   const { t } = useTranslation('map');
@@ -45,7 +48,9 @@ function UpdateBadge({
 }): ReactNode {
   const { t } = useTranslation('map');
   const age = useAge(updatedAt);
-  return <DotLabel color={isCurrent ? 'green' : 'amber'} label={t('updated', { age })} />;
+  const { width, fontScale } = useWindowDimensions();
+  const label = width / fontScale < FULL_BADGE_MIN_WIDTH ? age : t('updated', { age });
+  return <DotLabel color={isCurrent ? 'green' : 'amber'} label={label} />;
 }
 
 const styles = StyleSheet.create({

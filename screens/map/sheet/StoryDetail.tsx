@@ -39,11 +39,11 @@ export function StoryDetail({
   );
   return (
     <DetailLayout heading={heading} {...props}>
-      {language && <TranslationNotice language={language} />}
       <DetailActions
         primaryAction={{ title: t('detail.openStory'), onPress: openStory }}
         shareSummary={joinDetails([title, t('common:sourceCount', { count: sourceCount ?? 0 })])}
       />
+      {language && <TranslationNotice language={language} />}
     </DetailLayout>
   );
 }

@@ -49,6 +49,14 @@ async def test_status_304_raises_not_modified(fetcher, upstream):
         await fetcher.fetch(FetchRequest(url, validators=Validators(etag='"1"')))
 
 
+async def test_validator_that_is_not_ascii_is_ignored(fetcher, upstream):
+    url = upstream.set_response("/feed", headers={"Last-Modified": "lun., 08 févr. 2027"})
+
+    response = await fetcher.fetch(FetchRequest(url))
+
+    assert response.validators.last_modified is None
+
+
 async def test_error_status_is_named(fetcher, upstream):
     with pytest.raises(FetchError, match="HTTP status 503"):
         await fetcher.fetch(FetchRequest(upstream.set_response("/", status=503)))

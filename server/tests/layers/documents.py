@@ -227,3 +227,26 @@ def encode_networks(*country_codes):
 def build_botnet_server(**overrides):
     server = {"ip_address": "192.0.2.1", "port": 443, "status": "online", "country": "NL"}
     return server | {"malware": "QakBot", "last_online": "2027-01-07"} | overrides
+
+
+VALID_BODIES = {
+    "adsb-lol": encode_aircraft(build_aircraft()),
+    "eia-pipelines": encode_collection(
+        build_crude_segment(),
+        build_gas_segment(),
+        build_gas_segment(route=((-91, 30), (-84, 33))),
+    ),
+    "feodo-tracker": encode_json([build_botnet_server()]),
+    "gdacs-rss": encode_gdacs_feed(*map(build_gdacs_item, ["TC", "VO", "FL", "WF"])),
+    "gem-pipelines": encode_collection(build_gem_pipeline()),
+    "nasa-eonet": encode_eonet_events(
+        build_eonet_event(), build_eonet_event("Etna, Italy", "volcanoes")
+    ),
+    "nifc-wfigs": encode_collection(build_wildfire()),
+    "nws-alerts": encode_collection(build_alert()),
+    "osm-cables": encode_json({"elements": [build_cable()]}),
+    "spamhaus-asndrop": encode_networks("NL", "US"),
+    "ucdp-candidate": encode_conflict_events(build_conflict_event(1, best=30)),
+    "usgs-earthquakes": encode_collection(build_earthquake()),
+    "wikidata-sites": encode_sites(build_nuclear_site()),
+}

@@ -18,6 +18,7 @@ from tests.layers.documents import (
     encode_networks,
 )
 from tripoint.geography.regions import RegionId
+from tripoint.ingestion.polling import poll_due_sources
 from tripoint.layers.definitions import LayerId
 from tripoint.layers.jobs import delete_expired_map_data
 from tripoint.layers.queries import list_region_features
@@ -153,6 +154,18 @@ async def test_daily_job_deletes_the_features_of_a_disabled_source(reader, conte
     await delete_expired_map_data(replace(context, settings=settings))
 
     assert await reader.list_features("earthquakes") == []
+
+
+async def test_source_that_is_enabled_again_is_polled_at_once(reader, context, upstream):
+    url = upstream.set_response("/earthquakes", encode_collection(build_earthquake()))
+    source = replace(SOURCES_BY_ID["usgs-earthquakes"], url=url)
+    await poll_due_sources(context, [source])
+    settings = context.settings.model_copy(update={"disabled_sources": {source.id}})
+    await delete_expired_map_data(replace(context, settings=settings))
+
+    await poll_due_sources(context, [source])
+
+    assert len(await reader.list_features("earthquakes")) == 1
 
 
 async def test_region_lists_its_own_features_most_severe_first(context, import_file):

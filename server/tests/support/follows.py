@@ -21,6 +21,8 @@ async def get_follows(client, user):
     return (await client.get("/follows", headers=user.headers)).json()["items"]
 
 
-async def put_device(client, user, push_token="token-1", *, device_id=None, language="en"):
-    body = {"platform": "ios", "pushToken": push_token, "language": language}
+async def put_device(
+    client, user, push_token="token-1", *, device_id=None, language="en", platform="ios"
+):
+    body = {"platform": platform, "pushToken": push_token, "language": language}
     return await client.put(f"/devices/{device_id or uuid4()}", json=body, headers=user.headers)

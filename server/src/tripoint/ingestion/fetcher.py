@@ -83,7 +83,7 @@ class Fetcher:
                 return FetchResponse(
                     str(response.url),
                     await read_body(response, request.max_body_bytes),
-                    Validators(response.headers.get("ETag"), response.headers.get("Last-Modified")),
+                    read_validators(response),
                 )
         except TimeoutError as error:
             raise FetchError(f"timeout after {request.timeout_seconds:g} s") from error
@@ -124,6 +124,12 @@ def check_status(response: aiohttp.ClientResponse) -> None:
             status=response.status,
             retry_after=response.headers.get("Retry-After"),
         )
+
+
+def read_validators(response: aiohttp.ClientResponse) -> Validators:
+    """Ignore a value that is not ASCII: its undecodable bytes could not be stored."""
+    values = (response.headers.get(name) for name in ("ETag", "Last-Modified"))
+    return Validators(*(value if value and value.isascii() else None for value in values))
 
 
 async def read_body(response: aiohttp.ClientResponse, max_body_bytes: int) -> bytes:

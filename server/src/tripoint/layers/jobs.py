@@ -3,6 +3,7 @@ from datetime import timedelta
 from sqlmodel import col, delete, not_
 
 from tripoint.context import Context
+from tripoint.ingestion.tables import SourceState
 from tripoint.job import Job
 from tripoint.layers.aircraft.queries import is_aircraft_current
 from tripoint.layers.definitions import get_layer_topic
@@ -19,7 +20,10 @@ async def delete_expired_map_data(context: Context) -> None:
     enabled_ids = SOURCES_BY_ID.keys() - context.settings.disabled_sources
     is_retained = is_feature_current(now) & col(StoredFeature.source_id).in_(enabled_ids)
     is_zone_expired = col(WeatherZone.fetched_at) < now - ZONE_LIFETIME
+    is_source_disabled = col(SourceState.source_id).in_(SOURCES_BY_ID.keys() - enabled_ids)
     async with context.begin_transaction() as session:
+        # With its old schedule and validators, a source that is enabled again would stay empty.
+        await session.exec(delete(SourceState).where(is_source_disabled))
         await session.exec(delete(TrackedAircraft).where(not_(is_aircraft_current(now))))
         await session.exec(delete(WeatherZone).where(is_zone_expired))
         deletion = await session.exec(

@@ -1,0 +1,13 @@
+import asyncio
+
+TIMEOUT_SECONDS = 120
+POLL_INTERVAL_SECONDS = 0.05
+
+
+async def wait_until(condition):
+    """Await `condition()` repeatedly until it is true."""
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        while True:
+            if await condition():
+                return
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)

@@ -36,6 +36,17 @@ test('acceptance 10: a stream that returns 404 is unavailable, and Retry request
   await expect(page.getByText('Stream unavailable')).toBeVisible();
 });
 
+test('a stream that never loads becomes unavailable', async ({ page }) => {
+  await page.clock.install();
+  await page.route('**/*.m3u8', () => {});
+  await watchChannel(page, CHANNELS.healthy);
+  await page.getByText('Buffering…').waitFor();
+
+  await page.clock.fastForward('00:10');
+
+  await expect(page.getByText('Stream unavailable')).toBeVisible();
+});
+
 test('a healthy channel plays live after a dead one', async ({ page }) => {
   await watchChannel(page, CHANNELS.missing);
   await page.getByText('Stream unavailable').waitFor();
@@ -65,6 +76,18 @@ test('the controls act on the video', async ({ page }) => {
   await expect
     .poll(() => getVideoState(page))
     .toMatchObject({ isMuted: true, isPaused: true, isFullscreen: true });
+});
+
+test('a stream that fails in full screen leaves it', async ({ page }) => {
+  await watchChannel(page, CHANNELS.healthy);
+  await page.getByRole('button', { name: 'Full screen' }).click();
+  await expect.poll(() => getVideoState(page)).toMatchObject({ isFullscreen: true });
+
+  await page.route('**/*.m3u8', (route) => route.abort());
+
+  // The buffered video plays out first.
+  await page.getByText('Stream unavailable').waitFor({ timeout: 60_000 });
+  await expect.poll(() => getVideoState(page)).toMatchObject({ isFullscreen: false });
 });
 
 test('playback stops on leaving the player', async ({ page }) => {

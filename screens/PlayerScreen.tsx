@@ -36,7 +36,7 @@ export function PlayerScreen({ navigation, route }: RootScreenProps<'Player'>): 
           channel ? (
             <>
               <ChannelPlayer channel={channel} />
-              <ScrollContent>
+              <ScrollContent key={channel.id}>
                 <ChannelHeading channel={channel} />
                 <ChannelSection
                   title={t('moreInRegion', { region: t(`common:regions.${channel.regionId}`) })}

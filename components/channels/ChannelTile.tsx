@@ -10,7 +10,7 @@ import { applyOpacity, type ColorName, FONTS, RADII } from '@/lib/theme';
 
 export const TILE_SIZE = { width: 76, height: 48 };
 
-const NEWS_COLORS = ['sky', 'pink', 'amber', 'green', 'accentText', 'orange'] as const;
+const NEWS_COLORS = ['sky', 'pink', 'amber', 'green', 'accentText'] as const;
 
 /** Derives the colour from the name, so that a channel looks the same in every list. */
 function getChannelColor({ kind, name }: ChannelSummary): ColorName {

@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  world: { position: 'absolute', inset: SPACING.sm, bottom: SPACING.xl, opacity: 0.6 },
+  world: { position: 'absolute', inset: SPACING.sm, bottom: SPACING.xl },
   badgeRow: { minHeight: 40, alignItems: 'flex-start' },
 });

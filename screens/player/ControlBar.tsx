@@ -44,7 +44,8 @@ export function ControlBar({
         onPress={stream.togglePlayback}
       />
       <View style={styles.status}>
-        {!isBuffering && (stream.isLive ? <LiveBadge /> : <Pill label={t('recording')} />)}
+        {stream.isLive && stream.state === 'playing' && <LiveBadge />}
+        {!stream.isLive && !isBuffering && <Pill label={t('recording')} />}
       </View>
       <IconButton
         icon={isMuted ? 'volume-off' : 'volume-high'}
@@ -62,7 +63,6 @@ export function ControlBar({
       <IconButton
         icon="fullscreen"
         label={t('player.fullScreen')}
-        disabled={isBuffering}
         onPress={() => void viewRef.current?.enterFullscreen()}
       />
     </View>

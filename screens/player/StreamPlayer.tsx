@@ -1,5 +1,5 @@
 import type { VideoView as VideoViewHandle } from 'expo-video';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -25,6 +25,11 @@ export function StreamPlayer(options: StreamOptions): ReactNode {
   const viewRef = useRef<VideoViewHandle>(null);
   const [isFullscreen, setIsFullscreen] = useState(false);
   const { interruption } = stream;
+
+  // The system's full-screen player would hide the notice.
+  useEffect(() => {
+    if (interruption && isFullscreen) void viewRef.current?.exitFullscreen();
+  }, [interruption, isFullscreen]);
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.media, borderColor: colors.border }]}>

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEvent, useEventListener } from 'expo';
 import type { VideoPlayer } from 'expo-video';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 
 import type { ChannelSummary } from '@/adapters/api/generated';
 import { useServices } from '@/contexts/ServicesContext';
@@ -57,6 +57,9 @@ export function useStream({ channel, isMuted, onMutedChange, onReload }: StreamO
     if (isFocused) player.play();
     else player.pause();
   }, [player, isFocused]);
+
+  // Picture in picture can outlive its view. A layout cleanup runs before the player is released.
+  useLayoutEffect(() => () => player.pause(), [player]);
 
   useEffect(() => {
     if (state === 'playing') markChannelWatched(channel.id);

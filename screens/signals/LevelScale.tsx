@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_LEVEL } from '@/domain/signals';
 import { useColors } from '@/hooks/useColors';
-import type { ColorName } from '@/lib/theme';
+import { type ColorName, PALETTES } from '@/lib/theme';
+
+/** The light palette is darkened for text, which makes amber and orange hard to tell apart. */
+const FILLS = PALETTES.dark;
 
 const SEGMENT_COLORS = [
   ...Array<ColorName>(10).fill('green'),
@@ -23,7 +26,7 @@ export function LevelScale({ level }: { level: number }): ReactNode {
           key={index}
           style={[
             styles.segment,
-            { backgroundColor: colors[index < filledCount ? color : 'border'] },
+            { backgroundColor: index < filledCount ? FILLS[color] : colors.border },
           ]}
         />
       ))}

@@ -38,6 +38,11 @@ function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
+/** React's scheduler keeps its real queues. A task lost from them would block every later test. */
+function installFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask', 'performance'] });
+}
+
 function advanceTime(durationMs: number) {
   act(() => jest.advanceTimersByTime(durationMs));
 }
@@ -71,7 +76,6 @@ describe('while a live stream plays', () => {
   beforeEach(async () => {
     await renderPlayer();
     finishLoading();
-    jest.useFakeTimers();
   });
 
   test('shows the live badge', () => {
@@ -93,6 +97,7 @@ describe('while a live stream plays', () => {
   });
 
   test('returns to the live edge after a long pause', () => {
+    installFakeTimers();
     pressButton('Pause');
     advanceTime(MAX_LIVE_PAUSE_MS);
 
@@ -105,6 +110,12 @@ describe('while a live stream plays', () => {
     act(() => screen.UNSAFE_getByType(PlayerScreen).props.navigation.navigate('Search'));
 
     expect(getPlayer().playing).toBe(false);
+  });
+
+  test('stops when another channel is chosen', () => {
+    pressButton(otherChannel.name);
+
+    expect(video.players.map((player) => player.playing)).toEqual([false, true]);
   });
 
   test('stays muted on the next channel', () => {
@@ -137,6 +148,7 @@ describe('while a live stream plays', () => {
   });
 
   test('offers Retry after a stall of 10 s', () => {
+    installFakeTimers();
     reportStatus('loading');
 
     advanceTime(10_000);
@@ -146,6 +158,7 @@ describe('while a live stream plays', () => {
   });
 
   test('does not add up shorter stalls', () => {
+    installFakeTimers();
     for (const status of ['loading', 'readyToPlay', 'loading']) {
       reportStatus(status);
       advanceTime(STALL_TIMEOUT_MS - 1);
@@ -155,6 +168,7 @@ describe('while a live stream plays', () => {
   });
 
   test('continues when a stalled stream recovers', () => {
+    installFakeTimers();
     reportStatus('loading');
     advanceTime(STALL_TIMEOUT_MS);
 

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import { SERVER_URLS } from '../support/environment';
 import {
@@ -9,21 +9,13 @@ import {
   openIncident,
   WAREHOUSE_FIRE,
 } from '../support/incidents';
+import { waitForMiniMap } from '../support/map';
 import { grantPremium } from '../support/premium';
 import { expect, test } from '../support/test';
 
-const MAX_PLAIN_PNG_BYTES = 2000;
 const INCIDENT_ROUTE = `${SERVER_URLS.apiUrl}/incidents/*`;
 
 test.beforeEach(({ backend }) => ingestIncidents(backend));
-
-/** Waits until the marker's area has detail, which makes its PNG larger than a plain one. */
-async function waitForMiniMap(page: Page) {
-  const clip = { x: page.viewportSize()!.width / 2 - 30, y: 80, width: 60, height: 60 };
-  await expect
-    .poll(async () => (await page.screenshot({ clip })).length, { timeout: 60_000 })
-    .toBeGreaterThan(MAX_PLAIN_PNG_BYTES);
-}
 
 function scrollToCenter(locator: Locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));

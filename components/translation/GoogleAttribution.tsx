@@ -8,16 +8,19 @@ import { useServices } from '@/contexts/ServicesContext';
 import { PROVIDER_CREDITS } from '@/domain/translator';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme';
 
+const ICON_SIZE = 16;
+
 /** ML Kit's terms require this wording, as a link, beside its translations. */
 export function GoogleAttribution({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { system } = useServices();
   return (
     <Touchable
       role="link"
+      hitSlop={(MIN_TOUCH_SIZE - ICON_SIZE) / 2}
       onPress={() => void system.openUrl(PROVIDER_CREDITS.google.url)}
       style={[styles.link, style]}
     >
-      <Icon name="google-translate" size={16} color="textSecondary" />
+      <Icon name="google-translate" size={ICON_SIZE} color="textSecondary" />
       <AppText variant="caption" color="textSecondary">
         powered by Google Translate
       </AppText>
@@ -27,7 +30,6 @@ export function GoogleAttribution({ style }: { style?: StyleProp<ViewStyle> }): 
 
 const styles = StyleSheet.create({
   link: {
-    minHeight: MIN_TOUCH_SIZE,
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',

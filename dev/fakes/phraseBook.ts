@@ -1,6 +1,6 @@
 import { listWordings } from '../fixture-server/news/wordings';
 
-/** French for the fixture headlines that lead the feed. Each `{a|b}` matches either alternative. */
+/** French for the top fixture headlines and the Europe brief. `{a|b}` matches either word. */
 const FRENCH_BY_PATTERN = {
   'Odesa port reopens and grain exports resume after drone attack':
     'Le port d’Odessa rouvre et les exportations de céréales reprennent après une attaque de drones',
@@ -53,6 +53,23 @@ const FRENCH_BY_PATTERN = {
   'Khartoum bridge retaken by army after offensive':
     'L’armée reprend un pont de Khartoum après une offensive',
   'Assault near Kharkiv repelled by defending troops': 'Un assaut repoussé près de Kharkiv',
+  'Kyiv air defences repel overnight drone raid':
+    'La défense aérienne de Kyiv repousse un raid nocturne de drones',
+  'Shadow fleet tankers face sanctions after Brussels meeting':
+    'Des pétroliers de la flotte fantôme sont sanctionnés après une réunion à Bruxelles',
+  'Finland places first spent nuclear fuel in underground repository':
+    'La Finlande enfouit son premier combustible nucléaire usé',
+  'Cyprus fines several law firms for sanctions evasion':
+    'Chypre condamne plusieurs cabinets d’avocats pour contournement des sanctions',
+  'The attacks put further strain on air defences and on the sites they protect':
+    'Les attaques éprouvent davantage la défense aérienne et les sites qu’elle protège',
+  'The sanctions raise costs for the shippers, insurers and banks involved':
+    'Les sanctions alourdissent les coûts des armateurs, assureurs et banques concernés',
+  'Officials have yet to publish a full assessment of the damage':
+    'Les autorités n’ont pas encore publié de bilan complet des dégâts',
+  'The next test is how strictly the sanctions are enforced':
+    'Reste à voir avec quelle rigueur les sanctions seront appliquées',
+  'Fire in a building': 'Incendie dans un bâtiment',
 };
 
 export const FRENCH_PHRASES = new Map(

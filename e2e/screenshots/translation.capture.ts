@@ -43,9 +43,11 @@ test('Translated screens', async ({ page, backend, t, captureScreen }) => {
 
 test('Model download', async ({ page, context, backend, t, captureScreen }) => {
   await ingestNews(backend);
-  await page.goto('/feed');
+  // Signals has no headline that would be translated before the models are removed.
+  await page.goto('/signals');
   await pressStoreControl(page, 'Remove models');
   await pressStoreControl(page, 'In progress');
+  await page.getByText(t('common:tabs.feed'), { exact: true }).click();
   await captureScreen('translation-prompt');
 
   await page.getByRole('button', { name: t('translation:download'), exact: true }).click();

@@ -88,6 +88,15 @@ async def test_sign_in_merges_follows_across_devices(client, flow, free_user):
     assert [follow["regionId"] for follow in follows] == ["europe", "oceania"]
 
 
+async def test_sign_out_removes_a_device_that_sign_in_moved(client, context, flow, free_user):
+    await register_device(client, free_user.headers)
+    headers = await flow.sign_in(headers=free_user.headers)
+
+    await client.delete("/auth/session", headers=headers)
+
+    assert await list_rows(context, Device) == []
+
+
 async def test_sign_in_deletes_the_anonymous_user(client, context, flow, free_user):
     await flow.sign_in(headers=free_user.headers)
 

@@ -1,5 +1,10 @@
-import pytest
+from dataclasses import replace
+from datetime import timedelta
 
+import pytest
+from sqlmodel import select
+
+from tests.support.articles import FERRY_TITLES, build_test_articles, commit_articles
 from tests.support.stories import create_story
 from tripoint.briefs.analysis.writing import write_due_analyses
 from tripoint.news.tables import Story
@@ -62,3 +67,22 @@ async def test_analysis_is_rewritten_when_sources_grow_by_half(context, source_c
     )
 
     assert (await analyze_story(context, story) != "Earlier") is is_rewritten
+
+
+async def test_analysis_is_rewritten_when_a_source_leaves(context):
+    story = await create_story(context, source_count=3, analysis="Earlier", analysis_source_count=4)
+
+    assert await analyze_story(context, story) != "Earlier"
+
+
+async def test_analysis_quotes_the_corrected_figure_of_a_retitled_article(context, clock):
+    articles = build_test_articles(FERRY_TITLES)
+    await commit_articles(context, articles)
+    await write_due_analyses(context)
+    clock.advance_time(timedelta(minutes=5))
+
+    await commit_articles(context, [replace(articles[0], title="Ferry sinking kills 9 off Lombok")])
+    await write_due_analyses(context)
+
+    async with context.begin_transaction() as session:
+        assert "kills 9" in await session.scalar(select(Story.analysis))

@@ -114,6 +114,15 @@ async def test_revoking_a_session_removes_its_device(client, context, free_user)
     assert await list_devices(context) == []
 
 
+async def test_registration_that_races_a_sign_out_gives_401(client, context, free_user):
+    await get_follows(client, free_user)
+    # Without an eviction, the cached session still authenticates the next request.
+    async with context.begin_transaction() as session:
+        await session.exec(delete(UserSession))
+
+    assert (await put_device(client, free_user)).status_code == 401
+
+
 async def test_merge_adds_regions_and_keeps_existing_times(
     client, context, free_user, premium_user
 ):

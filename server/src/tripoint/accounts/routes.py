@@ -46,7 +46,7 @@ async def verify_code(
 
 @router.delete("/auth/session", status_code=HTTPStatus.NO_CONTENT)
 async def revoke_session(context: ContextDependency, user: UserDependency) -> None:
-    await users.revoke_session(context, user.session_id)
+    await users.revoke_session(context, user)
 
 
 @router.get("/account")

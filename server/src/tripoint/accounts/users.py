@@ -18,6 +18,7 @@ from tripoint.accounts.viewer import (
 from tripoint.billing.entitlements import copy_purchase_links, lock_billing
 from tripoint.context import Context
 from tripoint.live.changes import publish_change
+from tripoint.notifications.devices import delete_devices_without_session
 from tripoint.notifications.merging import merge_follows_and_devices
 
 
@@ -65,9 +66,10 @@ async def start_session(context: Context, session: AsyncSession, user: User) -> 
     return CreatedSession(token=token, account=Account.model_validate(user))
 
 
-async def revoke_session(context: Context, session_id: UUID) -> None:
+async def revoke_session(context: Context, user: AuthenticatedUser) -> None:
     async with context.begin_transaction() as session:
-        await delete_session(session, session_id)
+        await delete_session(session, user.session_id)
+        await delete_devices_without_session(session, user.user_id)
 
 
 async def delete_session(session: AsyncSession, session_id: UUID) -> None:

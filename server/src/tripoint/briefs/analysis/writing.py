@@ -1,4 +1,4 @@
-"""Writes the analysis of each verified story, and again when the story has grown."""
+"""Writes the analysis of each verified story, and again when it has grown or was corrected."""
 
 import asyncio
 from collections.abc import Sequence
@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, exists, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.briefs.analysis.compilation import compile_analysis
@@ -44,8 +44,9 @@ async def write_analysis_batch(context: Context) -> int:
     """Analyse the highest ranked stories that are due, and return how many were saved."""
     generator = context.services.text_generator
     batch_size = MODEL_BATCH_SIZE if generator else COMPILED_BATCH_SIZE
+    now = context.services.clock.now()
     async with context.begin_transaction() as session:
-        stories = await list_due_stories(session, context.services.clock.now(), batch_size)
+        stories = await list_due_stories(session, now, batch_size)
         if not stories:
             return 0
         articles = await load_story_sources(session, [story.id for story in stories])
@@ -54,14 +55,22 @@ async def write_analysis_batch(context: Context) -> int:
     )
     analyses_by_id = {story.id: item for story, item in zip(stories, analyses, strict=True) if item}
     async with context.begin_transaction() as session:
-        return await save_analyses(session, analyses_by_id, context.services.clock.now())
+        return await save_analyses(session, analyses_by_id, now)
 
 
 async def list_due_stories(session: AsyncSession, now: datetime, limit: int) -> Sequence[Story]:
     has_grown = col(Story.source_count) >= col(Story.analysis_source_count) * REFRESH_GROWTH_FACTOR
+    has_shrunk = col(Story.source_count) < col(Story.analysis_source_count)
+    was_retitled = exists().where(
+        col(StorySource.story_id) == Story.id,
+        col(StorySource.retitled_at) > Story.analysis_generated_at,
+        # Another worker's clock may be ahead, which would keep the story due after its rewrite.
+        col(StorySource.retitled_at) <= now,
+    )
+    is_due = col(Story.analysis).is_(None) | has_grown | has_shrunk | was_retitled
     statement = (
         select(Story)
-        .where(is_story_visible(now), col(Story.analysis).is_(None) | has_grown)
+        .where(is_story_visible(now), is_due)
         .order_by(col(Story.rank_score).desc())
         .limit(limit)
     )

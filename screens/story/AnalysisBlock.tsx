@@ -100,9 +100,9 @@ function ReadyAnalysis({ story, markdown }: { story: StoryDetail; markdown: stri
 const useStyles = makeStyles(({ colors }) => ({
   card: { paddingTop: SPACING.xs, paddingBottom: 0 },
   pending: { gap: SPACING.sm },
-  header: { minHeight: MIN_TOUCH_SIZE },
+  header: { minHeight: MIN_TOUCH_SIZE, flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   origin: { marginVertical: SPACING.md },
   citations: { marginHorizontal: -SPACING.lg, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -33,6 +33,7 @@ def test_parses_each_format(body):
         ("S&amp;amp;P rises", "S&P rises"),
         ("Growth &lt; 2% and debt &gt; 90%", "Growth < 2% and debt > 90%"),
         ("\n  Port\u00a0 reopens ", "Port reopens"),
+        pytest.param(f"Port &#{'9' * 400};reopens", "Port reopens", id="huge reference"),
         ("Port\x00 re&#xD800;opens\u202e", "Port reopens"),
     ],
 )
@@ -84,6 +85,17 @@ def test_converts_the_date_to_utc(text):
     item = parse_item(f"{ITEM}<pubDate>{text}</pubDate>")
 
     assert item.published_at == datetime(2027, 1, 8, 12, 21, tzinfo=UTC)
+
+
+def test_drops_the_last_item_of_a_truncated_document():
+    body = build_rss(ITEM, f"<title>Old report</title>{LINK}<pubDate>2020-01-01</pubDate>")
+
+    result = parse_feed(body.partition(b"<pubDate>")[0])
+
+    assert ([item.title for item in result.records], result.is_complete) == (
+        ["Port reopens"],
+        False,
+    )
 
 
 def test_keeps_an_item_with_an_unreadable_date():

@@ -3,7 +3,7 @@
 import html
 import io
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 
 import feedparser
@@ -16,7 +16,8 @@ MAX_TITLE_LENGTH = 500
 MAX_SUMMARY_LENGTH = 600
 
 ENTITY_DECLARATION_PATTERN = re.compile(rb"<!ENTITY")
-CHARACTER_REFERENCE_PATTERN = re.compile(rb"&#(?:\d{1,100}|[xX][0-9a-fA-F]{1,100});")
+ROOT_END_TAG_PATTERN = re.compile(rb"</(?:\w+:)?(?:rss|RDF|feed)\s*>", re.IGNORECASE)
+CHARACTER_REFERENCE_PATTERN = re.compile(rb"&#(?:\d+|[xX][0-9a-fA-F]+);")
 INLINE_TAG_PATTERN = re.compile(r"</?(?:a|b|i|u|em|strong|span|sub|sup|cite)\b[^<>]*>")
 TAG_PATTERN = re.compile(r"<(?:script|style)[^<>]*>[^<]*|</?[a-z][^<>]*>")
 INVISIBLE_PATTERN = re.compile(
@@ -35,8 +36,9 @@ class FeedItem:
 
 
 def parse_feed(body: bytes) -> ParseResult[FeedItem]:
-    # Without its NUL bytes, a UTF-16 or UTF-32 declaration reads as ASCII.
-    if ENTITY_DECLARATION_PATTERN.search(body.replace(b"\x00", b"")):
+    # Without its NUL bytes, a UTF-16 or UTF-32 tag reads as ASCII.
+    markup = body.replace(b"\x00", b"")
+    if ENTITY_DECLARATION_PATTERN.search(markup):
         raise ParseError("the document declares XML entities, which can expand without bound")
     # feedparser raises on a reference such as &#xD800;, which would lose every item.
     body = CHARACTER_REFERENCE_PATTERN.sub(remove_invalid_reference, body)
@@ -44,7 +46,13 @@ def parse_feed(body: bytes) -> ParseResult[FeedItem]:
     document = feedparser.parse(io.BytesIO(body), resolve_relative_uris=False)
     if not document.get("version"):
         raise ParseError("the document is not RSS, RDF or Atom")
-    return parse_records(document.entries, parse_entry)
+    if ROOT_END_TAG_PATTERN.search(markup):
+        return parse_records(document.entries, parse_entry)
+    # The last item of a truncated document may lack its date, id or wire credit.
+    complete_entries = document.entries[:-1]
+    if not complete_entries:
+        raise ParseError("the document is truncated before its second item")
+    return replace(parse_records(complete_entries, parse_entry), is_complete=False)
 
 
 def remove_invalid_reference(match: re.Match[bytes]) -> bytes:

@@ -1,16 +1,18 @@
 """The catalogue of news feeds and of who owns them."""
 
-import csv
 import hashlib
 from enum import StrEnum
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import BaseModel, Field, ValidationError
+from pydantic import BaseModel, Field, StringConstraints, ValidationError
 
-from tripoint.ingestion.parsing import describe_error
+from tripoint.ingestion.parsing import ParseError, describe_error
+from tripoint.ingestion.spreadsheets import Row, parse_spreadsheet
 
 SOURCE_ID_PREFIX = "news:"
+
+LowercaseText = Annotated[str, StringConstraints(to_lower=True)]
 
 
 class OutletKind(StrEnum):
@@ -22,12 +24,12 @@ class OutletKind(StrEnum):
 
 class Feed(BaseModel, frozen=True, str_strip_whitespace=True, str_min_length=1):
     outlet: str
-    domain: str
+    domain: LowercaseText
     feed_url: Annotated[str, Field(pattern=r"^https?://")]
-    language: str
-    country: str
-    category_hint: str
-    owner_group: str
+    language: LowercaseText
+    country: Annotated[str, StringConstraints(to_upper=True)]
+    category_hint: LowercaseText
+    owner_group: LowercaseText
     kind: OutletKind
 
     @property
@@ -42,9 +44,14 @@ class Feed(BaseModel, frozen=True, str_strip_whitespace=True, str_min_length=1):
 
 
 def load_feeds(path: Path) -> list[Feed]:
-    with path.open(encoding="utf-8-sig", newline="") as file:
-        reader = csv.DictReader(file, delimiter="\t")
-        try:
-            return [Feed.model_validate(row) for row in reader]
-        except ValidationError as error:
-            raise ValueError(f"{path} line {reader.line_num}: {describe_error(error)}") from error
+    result = parse_spreadsheet(path.read_bytes(), Feed.model_fields, parse_feed_row)
+    if result.errors:
+        raise ParseError(f"{path} {result.errors[0]}")
+    return result.records
+
+
+def parse_feed_row(row: Row) -> Feed:
+    try:
+        return Feed.model_validate(row)
+    except ValidationError as error:
+        raise ValueError(describe_error(error)) from error

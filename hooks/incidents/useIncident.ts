@@ -15,8 +15,7 @@ function getQueryKey(incidentId: string): string[] {
 export function useIncident(incidentId: string): UseQueryResult<IncidentDetail> {
   return useQuery({
     queryKey: getQueryKey(incidentId),
-    queryFn: async ({ signal }) =>
-      (await getIncident({ path: { incident_id: incidentId }, signal })).data,
+    queryFn: async ({ signal }) => (await getIncident({ path: { id: incidentId }, signal })).data,
     meta: { topics: [`incident:${incidentId}`], dependsOnTier: true },
     subscribed: useIsFocused(),
   });

@@ -8,7 +8,7 @@ export function useFeatureDetail(featureId: string | undefined): UseQueryResult<
   return useQuery({
     queryKey: ['feature', featureId],
     queryFn: featureId
-      ? async ({ signal }) => (await getFeature({ path: { feature_id: featureId }, signal })).data
+      ? async ({ signal }) => (await getFeature({ path: { id: featureId }, signal })).data
       : skipToken,
     gcTime: millisecondsInHour,
     meta: { topics: ['stories'], dependsOnTier: true },

@@ -42,27 +42,27 @@ async def list_operator_incidents(context: ContextDependency) -> IncidentList:
     return IncidentList(items=[IncidentSummary.model_validate(item) for item in incidents])
 
 
-@router.get("/incidents/{incident_id}")
+@router.get("/incidents/{id}")
 async def get_operator_incident(
-    incident_id: UUID, context: ContextDependency, signer: SignerDependency
+    id: UUID, context: ContextDependency, signer: SignerDependency
 ) -> IncidentDetail:
     async with context.begin_transaction() as session:
-        return await load_incident_detail(session, incident_id, signer)
+        return await load_incident_detail(session, id, signer)
 
 
-@router.post("/incidents/{incident_id}/clips", status_code=HTTPStatus.CREATED)
+@router.post("/incidents/{id}/clips", status_code=HTTPStatus.CREATED)
 async def upload_clip(
-    incident_id: UUID,
+    id: UUID,
     upload: Annotated[ClipUpload, Form(media_type=MULTIPART)],
     context: ContextDependency,
     signer: SignerDependency,
 ) -> DispatchClipDetail:
-    return build_clip_detail(await store_clip(context, incident_id, upload), signer)
+    return build_clip_detail(await store_clip(context, id, upload), signer)
 
 
-@router.post("/incidents/{incident_id}/photos", status_code=HTTPStatus.CREATED)
+@router.post("/incidents/{id}/photos", status_code=HTTPStatus.CREATED)
 async def upload_photo(
-    incident_id: UUID,
+    id: UUID,
     upload: Annotated[PhotoUpload, Form(media_type=MULTIPART)],
     context: ContextDependency,
     signer: SignerDependency,
@@ -72,15 +72,15 @@ async def upload_photo(
         caption=upload.caption or None,
         credit=upload.credit or None,
     )
-    photo = await store_photo(context, incident_id, await upload.photo.read(), description)
+    photo = await store_photo(context, id, await upload.photo.read(), description)
     return build_photo_detail(photo, signer)
 
 
-@router.delete("/clips/{clip_id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_clip(clip_id: UUID, context: ContextDependency) -> None:
-    await remove_media(context, DispatchClip, clip_id)
+@router.delete("/clips/{id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_clip(id: UUID, context: ContextDependency) -> None:
+    await remove_media(context, DispatchClip, id)
 
 
-@router.delete("/photos/{photo_id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_photo(photo_id: UUID, context: ContextDependency) -> None:
-    await remove_media(context, ScenePhoto, photo_id)
+@router.delete("/photos/{id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_photo(id: UUID, context: ContextDependency) -> None:
+    await remove_media(context, ScenePhoto, id)

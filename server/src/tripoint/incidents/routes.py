@@ -19,9 +19,9 @@ router.include_router(radio_routes.router)
 router.include_router(operator_routes.router)
 
 
-@router.get("/incidents/{incident_id}", response_model=IncidentDetail)
+@router.get("/incidents/{id}", response_model=IncidentDetail)
 async def get_incident(
-    incident_id: UUID,
+    id: UUID,
     request: Request,
     response: Response,
     context: ContextDependency,
@@ -29,10 +29,10 @@ async def get_incident(
 ) -> IncidentDetail | Response:
     async def load_detail(signer: UrlSigner | None = None) -> IncidentDetail:
         async with context.begin_transaction() as session:
-            return await load_incident_detail(session, incident_id, signer)
+            return await load_incident_detail(session, id, signer)
 
     if viewer.user is None or not viewer.is_premium:
-        topic = get_incident_topic(incident_id)
+        topic = get_incident_topic(id)
         return await serve_cached_response(request, key=topic, topics=[topic], build=load_detail)
     response.headers["Cache-Control"] = "no-store"
     now = context.services.clock.now()

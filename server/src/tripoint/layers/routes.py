@@ -1,4 +1,6 @@
+import asyncio
 from datetime import timedelta
+from itertools import chain
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
@@ -10,7 +12,7 @@ from tripoint.errors import NotFoundError, PremiumRequiredError
 from tripoint.layers.aircraft.bounding_box import WORLD, parse_bounding_box
 from tripoint.layers.aircraft.queries import load_aircraft
 from tripoint.layers.definitions import FREE_LAYER_IDS, LayerId, find_layer_id, get_layer_topic
-from tripoint.layers.features import find_feature_detail, list_layer_features
+from tripoint.layers.features import find_feature_detail, list_layer_features, serialize_collection
 from tripoint.layers.overview import load_layer_list
 from tripoint.layers.schemas import AircraftList, FeatureDetail, LayerList, MapFeatureCollection
 from tripoint.live.responses import serve_cached_response
@@ -59,39 +61,37 @@ async def list_features(
     for layer_id in layer_ids:
         require_layer_access(viewer, layer_id)
 
-    async def build_collection() -> MapFeatureCollection:
+    async def build_collection() -> bytes:
         now = context.services.clock.now()
-        features = []
         async with context.begin_transaction() as session:
-            for layer_id in layer_ids:
-                features += await list_layer_features(session, layer_id, now)
-        return MapFeatureCollection(features=features)
+            groups = [await list_layer_features(session, layer_id, now) for layer_id in layer_ids]
+        return await asyncio.to_thread(serialize_collection, chain.from_iterable(groups))
 
     topics = [get_layer_topic(layer_id) for layer_id in layer_ids]
     key = ("features", *layer_ids)
     return await serve_cached_response(request, key=key, topics=topics, build=build_collection)
 
 
-@router.get("/features/{feature_id}", response_model=FeatureDetail)
+@router.get("/features/{id}", response_model=FeatureDetail)
 async def get_feature(
-    request: Request, context: ContextDependency, viewer: ViewerDependency, feature_id: StorableText
+    request: Request, context: ContextDependency, viewer: ViewerDependency, id: StorableText
 ) -> Response:
-    layer_id = find_layer_id(feature_id)
+    layer_id = find_layer_id(id)
     if layer_id is None:
-        raise NotFoundError("feature", feature_id)
+        raise NotFoundError("feature", id)
     require_layer_access(viewer, layer_id)
 
     async def build_detail() -> FeatureDetail:
         now = context.services.clock.now()
         async with context.begin_transaction() as session:
-            detail = await find_feature_detail(session, layer_id, feature_id, now)
+            detail = await find_feature_detail(session, layer_id, id, now)
         if detail is None:
-            raise NotFoundError("feature", feature_id)
+            raise NotFoundError("feature", id)
         return detail if viewer.is_premium else detail.model_copy(update={"details": None})
 
     return await serve_cached_response(
         request,
-        key=("feature", feature_id, viewer.is_premium),
+        key=("feature", id, viewer.is_premium),
         topics=[get_layer_topic(layer_id), STORIES_TOPIC],
         build=build_detail,
     )

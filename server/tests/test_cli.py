@@ -55,6 +55,14 @@ def test_invalid_setting_gives_one_line(environment, overrides, expected):
     assert expected in line
 
 
+def test_unusable_media_directory_stops_the_server(environment):
+    environment["MEDIA_DIRECTORY"] = f"{__file__}/media"
+
+    result = invoke_cli("serve-api", environment=environment)
+
+    assert "is not writable" in result.stderr
+
+
 def test_database_without_tables_names_the_migration_command(environment):
     with open_temporary_database("empty") as database_url:
         command.downgrade(create_alembic_config(database_url), "base")

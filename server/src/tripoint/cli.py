@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Awaitable, Callable, Iterable
 from contextlib import suppress
 from pathlib import Path
+from tempfile import TemporaryFile
 from typing import Annotated, Any, NoReturn, TypeVar
 
 import jwt
@@ -43,6 +44,7 @@ def prepare_process() -> None:
 def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API and the /live WebSocket."""
     settings = load_settings()
+    require_media_directory(settings.media_directory)
     serve_app(create_app(settings, load_services(settings)), host, port)
 
 
@@ -50,6 +52,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
 def run_worker() -> None:
     """Poll sources, write briefs and reports, and deliver notifications."""
     settings = load_settings()
+    require_media_directory(settings.media_directory)
     asyncio.run(run_scheduler(settings, load_services(settings)))
 
 
@@ -143,6 +146,14 @@ def run_with_context(action: Callable[[Context], Awaitable[ResultT]]) -> ResultT
         exit_with_error(str(error))
     except OUTAGE_ERRORS as error:
         exit_with_error(f"PostgreSQL at DATABASE_URL is unavailable: {describe_outage(error)}")
+
+
+def require_media_directory(directory: Path) -> None:
+    try:
+        directory.mkdir(parents=True, exist_ok=True)
+        TemporaryFile(dir=directory).close()
+    except OSError as error:
+        exit_with_error(f"MEDIA_DIRECTORY {directory} is not writable: {error.strerror}")
 
 
 def require_choice(kind: str, value: str, choices: Iterable[str]) -> None:

@@ -133,3 +133,11 @@ async def test_botnet_server_last_online_months_ago_is_not_counted(reader, poll_
     await poll_source("feodo-tracker", encode_json([build_botnet_server(last_online="2026-03-12")]))
 
     assert await reader.list_features("cyber_threats") == []
+
+
+async def test_empty_overpass_result_keeps_the_cables(reader, poll_source):
+    await poll_source("osm-cables", encode_json({"elements": [build_cable()]}))
+
+    await poll_source("osm-cables", encode_json({"elements": []}))
+
+    assert await reader.list_titles("undersea_cables") == ["Meridian Express"]

@@ -22,7 +22,7 @@ RSS = build_rss(
     "<pubDate>Fri, 08 Jan 2027 11:00:00 +0100</pubDate>"
 )
 ATOM = (
-    b'<feed xmlns="http://www.w3.org/2005/Atom"><entry><title type="html">Odesa port reopens</title>'
+    b'<feed xmlns="http://www.w3.org/2005/Atom"><entry><title type="html">Odesa port opens</title>'
     b'<link href="https://news.example/port"/><id>port</id><author><name>Staff</name></author>'
     b"<updated>2027-01-08T11:00:00Z</updated><summary>Ships left.</summary></entry></feed>"
 )

@@ -36,6 +36,9 @@ def parse_cables(body: bytes) -> ParseResult[FeatureRecord]:
     # A query that timed out has status 200, a remark and some of the elements.
     if "remark" in document:
         raise ParseError(f"Overpass remark: {document['remark']!a:.200}")
+    # Storing an empty result would clear the layer until the next poll, 90 days later.
+    if not document["elements"]:
+        raise ParseError("the result has no elements")
     extracted_at = document.get("osm3s", {}).get("timestamp_osm_base")
     return parse_array(document["elements"], lambda way: parse_cable(way, extracted_at))
 

@@ -237,7 +237,9 @@ def upgrade() -> None:
         sa.Column("content_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.PrimaryKeyConstraint("id", "source_id"),
     )
-    op.create_index("ix_map_feature_layer", "map_feature", ["layer_id"], unique=False)
+    op.create_index(
+        "ix_map_feature_layer", "map_feature", ["layer_id", "latitude", "longitude"], unique=False
+    )
     op.create_index(
         "ix_map_feature_regions",
         "map_feature",
@@ -245,6 +247,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
     )
+    op.create_index("ix_map_feature_severity", "map_feature", ["severity"], unique=False)
     op.create_index(op.f("ix_map_feature_source_id"), "map_feature", ["source_id"], unique=False)
     op.create_table(
         "news_outage_hour",
@@ -392,6 +395,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'verified'"),
     )
     op.create_index("ix_story_expiry", "story", ["status", "last_seen"], unique=False)
+    op.create_index("ix_story_location", "story", ["location_name", "verified_at"], unique=False)
     op.create_index(
         "ix_story_merged_ids", "story", ["merged_ids"], unique=False, postgresql_using="gin"
     )
@@ -731,6 +735,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_story_revision"), table_name="story")
     op.drop_index("ix_story_regions", table_name="story", postgresql_using="gin")
     op.drop_index("ix_story_merged_ids", table_name="story", postgresql_using="gin")
+    op.drop_index("ix_story_location", table_name="story")
     op.drop_index("ix_story_expiry", table_name="story")
     op.drop_index(
         "ix_story_category", table_name="story", postgresql_where=sa.text("status = 'verified'")
@@ -745,6 +750,7 @@ def downgrade() -> None:
     op.drop_table("purchase")
     op.drop_table("news_outage_hour")
     op.drop_index(op.f("ix_map_feature_source_id"), table_name="map_feature")
+    op.drop_index("ix_map_feature_severity", table_name="map_feature")
     op.drop_index("ix_map_feature_regions", table_name="map_feature", postgresql_using="gin")
     op.drop_index("ix_map_feature_layer", table_name="map_feature")
     op.drop_table("map_feature")

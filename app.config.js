@@ -15,6 +15,9 @@ const LOCATION_USAGE = {
   uk: 'Tripoint використовує вашу геолокацію лише для центрування мапи.',
 };
 
+/** Never shown. App Store Connect rejects an upload without it, as expo-location links Core Motion. */
+const MOTION_USAGE = 'Tripoint does not read your motion or fitness activity.';
+
 const locales = Object.fromEntries(
   Object.entries(LOCATION_USAGE).map(([language, text]) => [
     language,
@@ -60,14 +63,15 @@ module.exports = {
   plugins: [
     '@rnmapbox/maps',
     '@react-native-community/datetimepicker',
-    ['expo-localization', { supportedLocales: Object.keys(LOCATION_USAGE) }],
+    // No interface language is right-to-left, yet Android would mirror the layout on an Arabic phone.
+    ['expo-localization', { supportedLocales: Object.keys(LOCATION_USAGE), supportsRTL: false }],
     [
       'expo-location',
       {
         locationWhenInUsePermission: LOCATION_USAGE.en,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_USAGE,
       },
     ],
     [

@@ -22,6 +22,9 @@ const ANDROID_PERMISSIONS = [
 
 const IOS_USAGE_KEYS = ['NSLocationWhenInUseUsageDescription'];
 
+/** Never shown, but App Store Connect requires it because expo-location links Core Motion. */
+const IOS_MOTION_USAGE_KEY = 'NSMotionUsageDescription';
+
 /** Added by expo-dev-launcher, whose build phase removes it from a release. */
 const IOS_DEBUG_USAGE_KEY = 'NSLocalNetworkUsageDescription';
 
@@ -70,7 +73,7 @@ export function findIosPermissionErrors(projectDirectory: string): string[] {
   }
 
   return [
-    ...compareNames('iOS usage key', usageKeys, IOS_USAGE_KEYS),
+    ...compareNames('iOS usage key', usageKeys, [...IOS_USAGE_KEYS, IOS_MOTION_USAGE_KEY]),
     ...compareNames('iOS background mode', infoPlist.UIBackgroundModes ?? [], IOS_BACKGROUND_MODES),
     ...compareNames('iOS entitlement', Object.keys(entitlements), IOS_ENTITLEMENTS),
     ...INTERFACE_LANGUAGES.flatMap((language) =>

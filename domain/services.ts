@@ -26,6 +26,8 @@ export interface SystemActions {
   openUrl(url: string): Promise<void>;
   shareText(message: string): Promise<void>;
   setColorScheme(scheme: 'dark' | 'light'): void;
+  /** Removes what native code has saved: cookies, site storage, HTTP responses and map tiles. */
+  clearNativeData(): Promise<void>;
 }
 
 export interface WebPageProps {

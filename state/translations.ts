@@ -30,3 +30,7 @@ export function cacheTranslations(additions: [key: string, translation: string][
     entries: Object.fromEntries(entries.slice(lastEvictedIndex + 1)),
   });
 }
+
+export function clearTranslations(): void {
+  useTranslationCache.setState({ entries: {} });
+}

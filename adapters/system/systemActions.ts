@@ -1,7 +1,9 @@
+import { clearData as clearMapData } from '@rnmapbox/maps';
 import { openSettings, openURL } from 'expo-linking';
 import { Appearance, Share } from 'react-native';
 
 import type { SystemActions } from '@/domain/services';
+import { loadWebDataModule } from '@/modules/web-data';
 
 export const systemActions: SystemActions = {
   openSettings,
@@ -11,5 +13,8 @@ export const systemActions: SystemActions = {
   },
   async shareText(message) {
     await Share.share({ message });
+  },
+  async clearNativeData() {
+    await Promise.all([loadWebDataModule().clearData(), clearMapData()]);
   },
 };

@@ -14,4 +14,6 @@ export const browserSystemActions: SystemActions = {
   setColorScheme(scheme) {
     document.documentElement.style.colorScheme = scheme;
   },
+  // A page cannot clear the browser's cache or the cookies of other sites.
+  async clearNativeData() {},
 };

@@ -15,7 +15,7 @@ export function useAccountSync(): void {
   const token = useSession((session) => session.token);
   const email = useAccountEmail();
 
-  // On iOS the token outlives a reinstall, and the saved address does not.
+  // The token and the address are saved separately, and the app can end between the two writes.
   const { data: account } = useQuery({
     queryKey: ['account', token],
     queryFn: async ({ signal }) => (await getAccount({ signal })).data,

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 
 import { deleteAccount } from '@/adapters/api/generated';
 import { QUERY_CACHE_KEY } from '@/adapters/api/persistence';
+import { clearImageCache } from '@/adapters/storage/imageCache';
 import { useServices } from '@/contexts/ServicesContext';
 import { resetPersistedStores } from '@/state/persistedStore';
 import { getSessionToken, setSessionToken } from '@/state/session';
@@ -12,7 +12,7 @@ import { getSessionToken, setSessionToken } from '@/state/session';
  * the app to onboarding. If the request fails, nothing is deleted.
  */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const { cacheStorage } = useServices();
+  const { cacheStorage, system } = useServices();
   const queryClient = useQueryClient();
 
   async function clearDeviceData(): Promise<void> {
@@ -20,10 +20,11 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
     resetPersistedStores();
     setSessionToken(null);
     queryClient.clear();
-    await Promise.all([
+    // The account is gone by now, so a cache that cannot be cleared does not fail the deletion.
+    await Promise.allSettled([
       cacheStorage.removeItem(QUERY_CACHE_KEY),
-      Image.clearMemoryCache(),
-      Image.clearDiskCache(),
+      clearImageCache(),
+      system.clearNativeData(),
     ]);
   }
 

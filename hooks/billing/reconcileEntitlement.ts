@@ -42,19 +42,24 @@ async function runReconciliation(
   purchases: StorePurchase[],
 ): Promise<Reconciliation> {
   let entitlement = await fetchEntitlement();
+  // Premium is saved at once. It is removed only once the server has judged every purchase.
+  if (entitlement) saveEntitlement(entitlement);
   let hasLinkedPurchase = false;
-  try {
-    for (const purchase of purchases) {
-      if (purchase.isFinished && isPlanCovered(purchase.plan, entitlement)) continue;
-      const linkedEntitlement = await linkPurchase(billing, purchase);
-      entitlement = linkedEntitlement ?? entitlement;
-      hasLinkedPurchase ||= linkedEntitlement !== null;
-    }
-  } finally {
-    // The reader may have signed out during the requests.
-    setEntitlement(getSessionToken() ? entitlement : null);
+  for (const purchase of purchases) {
+    if (purchase.isFinished && isPlanCovered(purchase.plan, entitlement)) continue;
+    const linkedEntitlement = await linkPurchase(billing, purchase);
+    if (!linkedEntitlement) continue;
+    entitlement = linkedEntitlement;
+    hasLinkedPurchase = true;
+    saveEntitlement(entitlement);
   }
+  if (!entitlement) setEntitlement(null);
   return { entitlement, hasLinkedPurchase };
+}
+
+/** The reader may have signed out during the request. */
+function saveEntitlement(entitlement: CachedEntitlement): void {
+  if (getSessionToken()) setEntitlement(entitlement);
 }
 
 async function fetchEntitlement(): Promise<CachedEntitlement | null> {

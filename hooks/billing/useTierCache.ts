@@ -2,9 +2,12 @@ import { type QueryClient, type QueryFilters, useQueryClient } from '@tanstack/r
 import { useEffect, useRef } from 'react';
 
 import { QUERY_CACHE_KEY } from '@/adapters/api/persistence';
+import { clearImageCache } from '@/adapters/storage/imageCache';
 import { useServices } from '@/contexts/ServicesContext';
+import type { KeyValueStorage } from '@/domain/services';
 import { useIsPremium } from '@/hooks/useIsPremium';
 import { useEntitlementStore } from '@/state/entitlement';
+import { clearTranslations } from '@/state/translations';
 
 const TIER_QUERIES: QueryFilters = {
   predicate: (query) => query.meta?.dependsOnTier === true,
@@ -24,11 +27,7 @@ export function useTierCache(): void {
   // `checkedAt` renews the saved flag, which would otherwise expire like any other cache entry.
   useEffect(() => {
     if (isPremium && !wasPremium.current) void refetchTierQueries(queryClient);
-    if (!isPremium && wasPremium.current) {
-      // The next save is throttled, and the app may close before it.
-      void cacheStorage.removeItem(QUERY_CACHE_KEY);
-      void queryClient.resetQueries(TIER_QUERIES);
-    }
+    if (!isPremium && wasPremium.current) void removePremiumContent(queryClient, cacheStorage);
     wasPremium.current = isPremium;
     queryClient.setQueryData(IS_PREMIUM_CACHE_KEY, isPremium);
   }, [isPremium, checkedAt, queryClient, cacheStorage]);
@@ -38,4 +37,18 @@ export async function refetchTierQueries(queryClient: QueryClient): Promise<void
   // Invalidation alone would reuse a first request that was sent on the free tier.
   await queryClient.cancelQueries(TIER_QUERIES);
   await queryClient.invalidateQueries(TIER_QUERIES);
+}
+
+async function removePremiumContent(
+  queryClient: QueryClient,
+  cacheStorage: KeyValueStorage,
+): Promise<void> {
+  // They include the sentences of briefs, analyses and transcripts.
+  clearTranslations();
+  await Promise.allSettled([
+    // The next save is throttled, and the app may close before it.
+    cacheStorage.removeItem(QUERY_CACHE_KEY),
+    queryClient.resetQueries(TIER_QUERIES),
+    clearImageCache(),
+  ]);
 }

@@ -93,7 +93,7 @@ test('deletion signs out and returns to onboarding', async () => {
   expect(usePreferences.getState().hasCompletedOnboarding).toBe(false);
 });
 
-test('deletion clears cached responses and images', async () => {
+test('deletion clears cached responses', async () => {
   const { result, queryClient, services } = await renderSignedIn();
   const readSavedCache = async () => (await services.cacheStorage.getItem(QUERY_CACHE_KEY)) ?? '';
   queryClient.setQueryData(['story'], 'saved story');
@@ -103,5 +103,27 @@ test('deletion clears cached responses and images', async () => {
 
   expect(queryClient.getQueryData(['story'])).toBeUndefined();
   expect(await readSavedCache()).not.toContain('saved story');
+});
+
+test('deletion clears cached photos', async () => {
+  const { result } = await renderSignedIn();
+
+  await result.current.deleteAccount();
+
   expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+test('deletion clears cookies and native caches', async () => {
+  const { result, services } = await renderSignedIn();
+
+  await result.current.deleteAccount();
+
+  expect(services.system.clearNativeData).toHaveBeenCalled();
+});
+
+test('deletion succeeds although a cache cannot be cleared', async () => {
+  const { result, services } = await renderSignedIn();
+  services.system.clearNativeData.mockRejectedValue(new Error('Database is locked'));
+
+  await expect(result.current.deleteAccount()).resolves.toBeUndefined();
 });

@@ -1,11 +1,13 @@
 import { onlineManager, useQuery } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { client } from '@/adapters/api/generated/client.gen';
 import { QUERY_CACHE_KEY } from '@/adapters/api/persistence';
 import { useEntitlementSync } from '@/hooks/billing/useEntitlementSync';
 import { useIsPremium } from '@/hooks/useIsPremium';
-import { setEntitlement } from '@/state/entitlement';
+import { setEntitlement, useEntitlementStore } from '@/state/entitlement';
+import { cacheTranslations, useTranslationCache } from '@/state/translations';
 import { buildEntitlement, FREE_ENTITLEMENT } from '@/test/builders/accounts';
 import { api } from '@/test/support/apiServer';
 import { acceptPurchases, grantPremium, lapsePremium } from '@/test/support/premium';
@@ -75,6 +77,25 @@ test('a lapse removes Premium content from the device even if the refetch fails'
   await waitFor(async () => expect(await readSavedCache()).not.toContain('premium content'));
 });
 
+test('a lapse removes the saved scene photos', async () => {
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  await renderSavedPremiumContent();
+
+  await lapsePremium(services);
+
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
+});
+
+test('a lapse removes the saved translations', async () => {
+  await renderSavedPremiumContent();
+  cacheTranslations([['en fr A sentence of a brief', 'Une phrase']]);
+
+  await lapsePremium(services);
+
+  await waitFor(() => expect(useTranslationCache.getState().entries).toEqual({}));
+});
+
 test('a lapse while the app was closed removes Premium content on an offline start', async () => {
   (await renderSavedPremiumContent()).unmount();
   expireCachedEntitlement();
@@ -132,6 +153,29 @@ test('after a 401 the purchase is linked to a new anonymous user', async () => {
 
   await waitFor(() => expect(result.current.content).toBe('new premium content'));
   expect(result.current.isPremium).toBe(true);
+});
+
+test('a purchase that cannot be linked to a new session yet keeps the cached entitlement', async () => {
+  await services.billing.purchase('lifetime');
+  setEntitlement({ source: 'lifetime', expiresAt: null, checkedAt: Date.now() });
+  acceptPurchases();
+  api.setError('POST /purchases', 503);
+
+  await renderContent();
+
+  await waitFor(() => expect(api.getRequests('POST /purchases').length).toBeGreaterThan(1));
+  expect(useEntitlementStore.getState().entitlement).toMatchObject({ source: 'lifetime' });
+});
+
+test('a refunded purchase that the store still lists ends Premium', async () => {
+  await services.billing.purchase('lifetime');
+  api.setResponse('GET /entitlement', FREE_ENTITLEMENT);
+  api.setError('POST /purchases', 422, 'purchase_refunded');
+  await grantPremium(services);
+
+  const { result } = await renderContent();
+
+  await waitFor(() => expect(result.current.isPremium).toBe(false));
 });
 
 test('an expired transaction is finished, so that the store stops delivering it', async () => {

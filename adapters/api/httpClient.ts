@@ -38,13 +38,17 @@ function createAxiosInstance(): AxiosInstance {
   return instance;
 }
 
-function toApiError({ code, response }: AxiosError): ApiError {
-  if (!response) {
-    return new ApiError(code === AxiosError.ECONNABORTED ? 'timeout' : 'unreachable');
-  }
+function toApiError(error: AxiosError): ApiError {
+  const { response } = error;
+  if (!response) return new ApiError(isTimeout(error) ? 'timeout' : 'unreachable');
   const kind = KINDS_BY_STATUS[response.status] ?? (response.status < 500 ? 'rejected' : 'server');
   return new ApiError(kind, {
     code: zErrorResponse.safeParse(response.data).data?.code,
     retryAfterMs: Number(response.headers['retry-after']) * 1000 || undefined,
   });
+}
+
+/** Android reports OkHttp's call timeout as a network error, with its message as the response text. */
+function isTimeout({ code, request }: AxiosError): boolean {
+  return code === AxiosError.ECONNABORTED || request?.responseText === 'timeout';
 }

@@ -23,7 +23,11 @@ export function createLiveSocket(apiUrl: string): LiveUpdates {
           if (failureCount > 0) onTopics([ALL_TOPICS]);
           failureCount = 0;
         };
-        socket.onmessage = (event) => onTopics(messageSchema.parse(JSON.parse(event.data)).topics);
+        socket.onmessage = (event) => {
+          // An exception here would end the app, and a newer server may send other messages.
+          const message = messageSchema.safeParse(JSON.parse(event.data));
+          if (message.success) onTopics(message.data.topics);
+        };
         socket.onclose = () => {
           reconnectTimer = setTimeout(openSocket, getReconnectDelayMs(failureCount));
           failureCount += 1;

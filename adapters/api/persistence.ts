@@ -2,8 +2,10 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { Query } from '@tanstack/react-query';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 
 import type { KeyValueStorage } from '@/domain/services';
 
@@ -13,19 +15,43 @@ export const QUERY_CACHE_KEY = 'queryCache';
 
 export function createPersistOptions(
   storage: KeyValueStorage,
+  appVersion = Constants.expoConfig?.version,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({
-      storage,
-      key: QUERY_CACHE_KEY,
-      serialize: serializeCache,
-    }),
+    persister: createPersister(storage),
+    // Restored responses are not validated, and those of another version may lack fields.
+    buster: appVersion,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {
       shouldDehydrateQuery: shouldPersistQuery,
       shouldDehydrateMutation: () => false,
     },
   };
+}
+
+/** Saves only after data has changed, since each save blocks JavaScript for the whole cache. */
+function createPersister(storage: KeyValueStorage): Persister {
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: QUERY_CACHE_KEY,
+    serialize: serializeCache,
+  });
+  let savedRevision: string | undefined;
+  return {
+    ...persister,
+    async persistClient(client) {
+      const revision = getRevision(client);
+      if (revision === savedRevision) return;
+      savedRevision = revision;
+      await persister.persistClient(client);
+    },
+  };
+}
+
+function getRevision({ clientState }: PersistedClient): string {
+  return clientState.queries
+    .map(({ queryHash, state }) => `${queryHash} ${state.dataUpdateCount}`)
+    .join();
 }
 
 /** Unlike the default, this keeps the data of a query whose last refetch failed. */

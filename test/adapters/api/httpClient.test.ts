@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { getHealth } from '@/adapters/api/generated';
 import { client } from '@/adapters/api/generated/client.gen';
 import { configureApiClient } from '@/adapters/api/httpClient';
@@ -70,6 +72,15 @@ test('a request without an answer rejects as a timeout', async () => {
   api.setHandler('GET /health', () => new Promise(() => {}));
 
   await expect(getHealth()).rejects.toMatchObject({ kind: 'timeout' });
+});
+
+test('the network error with which Android reports a timeout rejects as a timeout', async () => {
+  const request = { responseText: 'timeout' };
+  const error = new AxiosError('Network Error', AxiosError.ERR_NETWORK, undefined, request);
+
+  const response = getHealth({ adapter: () => Promise.reject(error) });
+
+  await expect(response).rejects.toMatchObject({ kind: 'timeout' });
 });
 
 test('a response of the wrong shape is rejected', async () => {

@@ -43,6 +43,14 @@ test('the topics of a message are reported', () => {
   expect(onTopics).toHaveBeenCalledWith(['stories']);
 });
 
+test('a message of an unknown shape is ignored', () => {
+  const { onTopics } = openSubscription();
+
+  sockets[0]?.onmessage?.({ data: '{"type":"heartbeat"}' });
+
+  expect(onTopics).not.toHaveBeenCalled();
+});
+
 test('a reconnection reports that anything may have changed', () => {
   const { onTopics } = openSubscription();
 

@@ -11,6 +11,7 @@ import { ErrorBoundary } from '@/components/states/ErrorBoundary';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import type { Services } from '@/domain/services';
+import { useSplashScreen } from '@/hooks/app/useSplashScreen';
 import { useStartup } from '@/hooks/app/useStartup';
 import { THEMES } from '@/lib/theme';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -31,14 +32,22 @@ export function App({ services }: { services: Services }): ReactNode {
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
             <ThemeProvider theme={THEMES[mapStyle]}>
               <StatusBar style={mapStyle === 'dark' ? 'light' : 'dark'} />
-              <ErrorBoundary>
-                <RootNavigator />
-              </ErrorBoundary>
+              <AppContent />
               <ToastHost />
             </ThemeProvider>
           </PersistQueryClientProvider>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function AppContent(): ReactNode {
+  // Outside the boundary, so that the splash screen cannot cover its message.
+  useSplashScreen();
+  return (
+    <ErrorBoundary>
+      <RootNavigator />
+    </ErrorBoundary>
   );
 }

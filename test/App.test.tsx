@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { updatePreferences } from '@/state/preferences';
+import { SESSION_TOKEN_KEY } from '@/state/session';
 import { renderApp } from '@/test/support/renderApp';
+import { createTestServices } from '@/test/support/services';
 
 test.each(['Map', 'Feed', 'Briefs', 'Live TV', 'Signals'])('the tab bar has %s', async (name) => {
   await renderApp({ path: 'signals' });
@@ -23,4 +25,14 @@ test('system controls follow the saved style', async () => {
   const { system } = await renderApp({ path: 'signals' });
 
   expect(system.setColorScheme).toHaveBeenLastCalledWith('light');
+});
+
+test('a new installation discards the token that the Keychain kept', async () => {
+  const services = createTestServices();
+  await services.secureStorage.setItem(SESSION_TOKEN_KEY, 'previous-token');
+  updatePreferences({ hasCompletedOnboarding: false });
+
+  await renderApp({ services });
+
+  expect(await services.secureStorage.getItem(SESSION_TOKEN_KEY)).toBeNull();
 });

@@ -3,14 +3,13 @@ import { Platform } from 'react-native';
 
 import type { Push, PushPermission, PushTarget, PushToken } from '@/domain/push';
 import { i18n } from '@/lib/i18n';
+import { hasOpenedNotification, markNotificationOpened } from '@/state/openedNotifications';
 
 /** The Android channel that the server's messages name. */
 const CHANNEL_ID = 'briefs';
 
 /** Uses native APNs and FCM tokens, so that Expo's push service is never contacted. */
 export function createDevicePush(): Push {
-  const openedIdentifiers = new Set<string>();
-
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -43,9 +42,10 @@ export function createDevicePush(): Push {
     onOpen(handler) {
       function handleResponse({ notification }: Notifications.NotificationResponse): void {
         Notifications.clearLastNotificationResponse();
-        // The tap that starts the app can arrive both as the last response and as an event.
-        if (openedIdentifiers.has(notification.request.identifier)) return;
-        openedIdentifiers.add(notification.request.identifier);
+        // The tap that starts the app can arrive both as the last response and as an event. Android
+        // reports it again whenever it recreates the app from the list of recent apps.
+        if (hasOpenedNotification(notification.request.identifier)) return;
+        markNotificationOpened(notification.request.identifier);
         handler(getTarget(notification));
       }
 

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
 import { createDevicePush } from '@/adapters/push/devicePush';
+import { resetPersistedStores } from '@/state/persistedStore';
 
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
@@ -22,6 +23,8 @@ function emitResponse(data: object) {
   listener(buildResponse(data));
 }
 
+beforeEach(() => resetPersistedStores());
+
 test('the tap that started the app is reported once, although it arrives twice', () => {
   const handler = jest.fn();
   notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse({ briefId: 'b1' }));
@@ -30,6 +33,19 @@ test('the tap that started the app is reported once, although it arrives twice',
   emitResponse({ briefId: 'b1' });
 
   expect(handler.mock.calls).toEqual([[{ briefId: 'b1' }]]);
+});
+
+test('a tap that Android replays at a later start is not reported again', () => {
+  const handler = jest.fn();
+  const response = buildResponse({ briefId: 'b1' });
+  notifications.getLastNotificationResponse
+    .mockReturnValueOnce(response)
+    .mockReturnValueOnce(response);
+  createDevicePush().onOpen(jest.fn());
+
+  createDevicePush().onOpen(handler);
+
+  expect(handler).not.toHaveBeenCalled();
 });
 
 test('a tap without a brief id has an empty target', () => {

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { createClockTime } from '@/lib/clockTime';
+
 export interface TimePickerProps {
   /** HH:mm on a 24-hour clock. */
   value: string;
@@ -9,10 +11,10 @@ export interface TimePickerProps {
   renderButton: (openDialog: () => void) => ReactNode;
 }
 
-/** Returns the HH:mm `time` on a fixed date on which no time zone changes its clocks. */
+/** `time` is HH:mm. */
 export function parseTimeOfDay(time: string): Date {
-  const [hours, minutes] = time.split(':').map(Number);
-  return new Date(2025, 0, 15, hours, minutes);
+  const [hour = 0, minute] = time.split(':').map(Number);
+  return createClockTime(hour, minute);
 }
 
 export function serializeTimeOfDay(date: Date): string {

@@ -9,6 +9,7 @@ import { useIsOnline } from './useConnectivity';
 /** Returns the `refreshControl` of a list. It spins for a pull only, not for background refetches. */
 export function usePullToRefresh(
   refresh: () => Promise<unknown>,
+  topOffset?: number,
 ): ReactElement<RefreshControlProps> {
   const colors = useColors();
   const isOnline = useIsOnline();
@@ -24,6 +25,7 @@ export function usePullToRefresh(
     <RefreshControl
       refreshing={isRefreshing && isOnline}
       onRefresh={handleRefresh}
+      progressViewOffset={topOffset}
       tintColor={colors.accentText}
       colors={[colors.accentText]}
       progressBackgroundColor={colors.surface}

@@ -1,6 +1,7 @@
-import { getLastCode, requestAsReader, signIn } from './support/account';
+import { fetchLastCode, fetchWithSession, signIn } from './support/account';
+import { pressPanelControl } from './support/controlPanel';
 import { SERVER_URLS } from './support/environment';
-import { grantPremium, pressStoreControl } from './support/premium';
+import { grantPremium } from './support/premium';
 import { expect, test } from './support/test';
 
 test('signing in by email code keeps the purchase of the anonymous user', async ({
@@ -13,8 +14,8 @@ test('signing in by email code keeps the purchase of the anonymous user', async 
 
   await signIn({ page, backend, t }, ' Reader@Example.com ');
 
-  const account = await requestAsReader(page, '/account');
-  const entitlement = await requestAsReader(page, '/entitlement');
+  const account = await fetchWithSession(page, '/account');
+  const entitlement = await fetchWithSession(page, '/entitlement');
   expect(await account.json()).toMatchObject({ email: 'reader@example.com' });
   expect(await entitlement.json()).toMatchObject({ tier: 'premium' });
 });
@@ -28,7 +29,7 @@ test('a weekly purchase lasts across a restart, until it lapses', async ({ page 
   await page.goto('/premium');
   await expect(page.getByText('Your plan')).toBeVisible();
 
-  await pressStoreControl(page, 'Lapse Premium');
+  await pressPanelControl(page, 'Lapse Premium');
   await expect(subscribeButton).toBeVisible();
 });
 
@@ -40,7 +41,7 @@ test('deleting the account on the web signs the app out', async ({ page, backend
   await page.getByLabel('Email address').fill('reader@example.com');
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByLabel('6-digit code').waitFor();
-  await page.getByLabel('6-digit code').fill(await getLastCode(backend));
+  await page.getByLabel('6-digit code').fill(await fetchLastCode(backend));
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
 

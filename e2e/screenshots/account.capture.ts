@@ -1,6 +1,7 @@
-import { getLastCode } from '../support/account';
+import { fetchLastCode } from '../support/account';
+import { pressPanelControl } from '../support/controlPanel';
 import { SERVER_URLS } from '../support/environment';
-import { grantPremium, pressStoreControl } from '../support/premium';
+import { grantPremium } from '../support/premium';
 import { test } from '../support/test';
 
 test('Paywall', async ({ page, t, captureScreen }) => {
@@ -15,13 +16,13 @@ test('Paywall', async ({ page, t, captureScreen }) => {
   await captureScreen('paywall-nothing-to-restore');
 
   for (const outcome of ['Cancel', 'Error', 'Pending']) {
-    await pressStoreControl(page, outcome);
+    await pressPanelControl(page, outcome);
     await subscribeButton.click();
     await captureScreen(`paywall-${outcome.toLowerCase()}`);
   }
 
   await page.route('**/purchases', (route) => route.abort());
-  await pressStoreControl(page, 'Success');
+  await pressPanelControl(page, 'Success');
   await subscribeButton.click();
   await page.getByRole('button', { name: t('paywall:activate') }).waitFor();
   await captureScreen('paywall-unconfirmed');
@@ -29,7 +30,7 @@ test('Paywall', async ({ page, t, captureScreen }) => {
 
 test('Paywall without prices', async ({ page, t, captureScreen }) => {
   await page.goto('/settings');
-  await pressStoreControl(page, 'Unreachable');
+  await pressPanelControl(page, 'Unreachable');
   await page.getByRole('button', { name: t('settings:subscription.free') }).click();
   await page.getByText(t('paywall:pricesFailed.title')).waitFor();
   await captureScreen('paywall-prices-failed');
@@ -67,7 +68,7 @@ test('Sign-in', async ({ page, backend, t, captureScreen }) => {
   await codeInput.fill('482');
   await captureScreen('verify-code');
 
-  await codeInput.fill((await getLastCode(backend)) === '000000' ? '111111' : '000000');
+  await codeInput.fill((await fetchLastCode(backend)) === '000000' ? '111111' : '000000');
   await page.getByText(t('account:errors.wrongCode')).waitFor();
   await captureScreen('verify-code-wrong');
 });

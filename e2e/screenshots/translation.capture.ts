@@ -1,18 +1,17 @@
 import { followRegions, publishBriefs } from '../support/briefs';
+import { setStartTime } from '../support/clock';
+import { pressPanelControl } from '../support/controlPanel';
 import { ingestIncidents, openIncident, WAREHOUSE_FIRE } from '../support/incidents';
 import { fetchStories, ingestNews } from '../support/news';
-import { grantPremium, pressStoreControl } from '../support/premium';
+import { grantPremium } from '../support/premium';
 import { test } from '../support/test';
 
-// English needs no translation, and only French has a phrase book.
+// English needs no translation, and the fake translator knows only French.
 test.use({ locale: ({ locale }, provide) => provide(locale?.startsWith('en') ? 'fr-FR' : locale) });
 
-test('Translated screens', async ({ page, backend, t, captureScreen }) => {
-  const translateButton = page
-    .getByRole('button', { name: t('translation:translate.apple') })
-    .first();
+test('Translated news', async ({ page, backend, t, captureScreen }) => {
+  await setStartTime(page, backend);
   await publishBriefs(backend);
-  await ingestIncidents(backend);
   await backend.runJob('generate-analyses');
   const { headers } = await grantPremium(page);
   await followRegions(page, headers, { europe: '07:30' });
@@ -25,19 +24,27 @@ test('Translated screens', async ({ page, backend, t, captureScreen }) => {
   await leadBadge.waitFor();
   await captureScreen('translation-feed');
 
-  await pressStoreControl(page, 'ML Kit');
+  await pressPanelControl(page, 'ML Kit');
   await leadBadge.click();
   await captureScreen('translation-story-android');
-  await page.getByText(t('translation:translate.google')).scrollIntoViewIfNeeded();
+  await page.getByText(t('translation:translate.google')).click();
+  await page.getByRole('link').last().scrollIntoViewIfNeeded();
   await captureScreen('translation-analysis-android');
 
   await page.goto('/briefs');
   await page.getByText(t('briefs:kind.daily')).first().click();
-  await translateButton.click();
+  await page.getByRole('button', { name: t('translation:translate.apple') }).click();
   await captureScreen('translation-brief');
+});
 
+test('Translated incident', async ({ page, backend, t, captureScreen }) => {
+  await ingestIncidents(backend);
+  await grantPremium(page);
   await openIncident(page, WAREHOUSE_FIRE);
-  await translateButton.waitFor();
+  await page
+    .getByRole('button', { name: t('translation:translate.apple') })
+    .first()
+    .click();
   await captureScreen('translation-incident');
 });
 
@@ -45,15 +52,15 @@ test('Model download', async ({ page, context, backend, t, captureScreen }) => {
   await ingestNews(backend);
   // Signals has no headline that would be translated before the models are removed.
   await page.goto('/signals');
-  await pressStoreControl(page, 'Remove models');
-  await pressStoreControl(page, 'In progress');
+  await pressPanelControl(page, 'Remove models');
+  await pressPanelControl(page, 'In progress');
   await page.getByText(t('common:tabs.feed'), { exact: true }).click();
   await captureScreen('translation-prompt');
 
   await page.getByRole('button', { name: t('translation:download'), exact: true }).click();
   await captureScreen('translation-downloading');
 
-  await pressStoreControl(page, 'Fails');
+  await pressPanelControl(page, 'Fails');
   await captureScreen('translation-download-failed');
 
   await context.setOffline(true);

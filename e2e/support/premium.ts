@@ -37,12 +37,3 @@ async function postJson(page: Page, path: string, data: object, headers?: Record
   const url = `${SERVER_URLS.apiUrl}${path}`;
   return (await page.request.post(url, { data, headers, failOnStatusCode: true })).json();
 }
-
-/** Taps a control of the fake store in the development panel, such as "Lapse Premium". */
-export async function pressStoreControl(page: Page, label: string) {
-  await page.getByRole('button', { name: 'Sample data' }).click();
-  const panel = page.getByRole('dialog');
-  await panel.getByText(label, { exact: true }).first().click();
-  await panel.getByRole('button', { name: 'Back to the app' }).click();
-  await page.getByRole('heading', { name: 'Stand-ins' }).waitFor({ state: 'hidden' });
-}

@@ -1,5 +1,6 @@
 import type * as ExpoVideo from 'expo-video';
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { Billing } from './billing';
 import type { DeviceLocation } from './location';
@@ -26,6 +27,8 @@ export interface SystemActions {
   openUrl(url: string): Promise<void>;
   shareText(message: string): Promise<void>;
   setColorScheme(scheme: 'dark' | 'light'): void;
+  /** Moves the screen reader's focus to `element`. */
+  focusElement(element: HostInstance): void;
   /** Removes what native code has saved: cookies, site storage, HTTP responses and map tiles. */
   clearNativeData(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { clearData as clearMapData } from '@rnmapbox/maps';
 import { openSettings, openURL } from 'expo-linking';
-import { Appearance, Share } from 'react-native';
+import { AccessibilityInfo, Appearance, Share } from 'react-native';
 
 import type { SystemActions } from '@/domain/services';
 import { loadWebDataModule } from '@/modules/web-data';
@@ -8,6 +8,7 @@ import { loadWebDataModule } from '@/modules/web-data';
 export const systemActions: SystemActions = {
   openSettings,
   setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
+  focusElement: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
   async openUrl(url) {
     await openURL(url);
   },

@@ -14,6 +14,9 @@ export const browserSystemActions: SystemActions = {
   setColorScheme(scheme) {
     document.documentElement.style.colorScheme = scheme;
   },
+  focusElement(element) {
+    if (element instanceof HTMLElement) element.focus({ preventScroll: true });
+  },
   // A page cannot clear the browser's cache or the cookies of other sites.
   async clearNativeData() {},
 };

@@ -32,6 +32,7 @@ export function createTestServices() {
       openUrl: jest.fn(async (_url: string) => {}),
       shareText: jest.fn(async (_message: string) => {}),
       setColorScheme: jest.fn(),
+      focusElement: jest.fn(),
       clearNativeData: jest.fn(async () => {}),
     },
     video: createFakeVideo(),

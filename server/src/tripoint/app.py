@@ -19,6 +19,7 @@ from tripoint.incidents import routes as incident_routes
 from tripoint.layers import routes as layer_routes
 from tripoint.live import routes as live_routes
 from tripoint.live.listener import listen_for_changes
+from tripoint.live.middleware import CachedResponseMiddleware
 from tripoint.news import routes as news_routes
 from tripoint.notifications import routes as notification_routes
 from tripoint.services import Services
@@ -57,6 +58,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(CachedResponseMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 
-from tripoint.live.cache import ENTRY_OVERHEAD_BYTES, TopicCache
+from tripoint.live.cache import ENTRY_OVERHEAD_BYTES, CacheEntry, EntryStore, TopicCache
 
 TTL = timedelta(minutes=1)
 
@@ -80,3 +80,22 @@ async def test_least_recently_used_entry_is_evicted(get_build_number):
         await get_build_number(key)
 
     assert await get_build_number("first") == 4
+
+
+async def test_invalidation_of_another_topic_keeps_the_eviction_order(cache, get_build_number):
+    for key in ("first", "second", "first"):
+        await get_build_number(key)
+
+    cache.invalidate_topics(["aircraft"])
+    await get_build_number("third")
+
+    assert await get_build_number("first") == 1
+
+
+def test_evicted_entry_leaves_the_topic_index(clock):
+    store = EntryStore(max_bytes=3 * ENTRY_OVERHEAD_BYTES)
+
+    for topic in ("first", "second", "third"):
+        store.add_entry(topic, CacheEntry(None, frozenset([topic]), clock.now()))
+
+    assert store.keys_by_topic.keys() == {"second", "third"}

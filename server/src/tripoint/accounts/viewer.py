@@ -1,7 +1,9 @@
 """Who is asking, and on which tier: the dependencies that routes use for access."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -21,6 +23,7 @@ from tripoint.live.changes import PRIVATE_TOPIC_PREFIX, publish_changes
 
 SESSION_CACHE_TTL = timedelta(minutes=5)
 RENEWAL_INTERVAL = timedelta(days=1)
+MAX_CACHED_TOKEN_COUNT = 20_000
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -50,11 +53,29 @@ async def get_viewer(
     request: Request,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
 ) -> Viewer:
-    if credentials is None:
-        return Viewer(user=None, is_premium=False)
     context = await get_context(request)
-    user = await authenticate_token(context, credentials.credentials)
-    ends_at = user.premium_ends_at
+    user = await authenticate_token(context, credentials.credentials) if credentials else None
+    viewer = build_viewer(context, user)
+    # serve_cached_response reads the tier that the route was given.
+    request.state.viewer = viewer
+    return viewer
+
+
+async def find_cached_viewer(context: Context, request: Request) -> Viewer | None:
+    """Return the viewer without a query, or None if the token's session is not in the cache."""
+    credentials = await bearer_scheme(request)
+    if credentials is None:
+        return build_viewer(context, None)
+    try:
+        session_id = context.get_singleton(create_token_decoder)(credentials.credentials)
+    except InvalidSessionError:
+        return None
+    user = context.cache.find_value(session_id)
+    return build_viewer(context, user) if isinstance(user, AuthenticatedUser) else None
+
+
+def build_viewer(context: Context, user: AuthenticatedUser | None) -> Viewer:
+    ends_at = user.premium_ends_at if user else None
     return Viewer(user, is_premium=ends_at is not None and context.services.clock.now() < ends_at)
 
 
@@ -81,12 +102,23 @@ def get_session_topic(session_id: UUID) -> str:
     return f"{PRIVATE_TOPIC_PREFIX}session:{session_id}"
 
 
+def create_token_decoder(context: Context) -> Callable[[str], UUID]:
+    """A token has no expiry claim, so its result is constant. An invalid one is not cached."""
+
+    @lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
+    def decode_token(token: str) -> UUID:
+        session_id = decode_session_id(context.settings, token)
+        if session_id is None:
+            raise InvalidSessionError
+        return session_id
+
+    return decode_token
+
+
 async def authenticate_token(context: Context, token: str) -> AuthenticatedUser:
-    session_id = decode_session_id(context.settings, token)
-    if session_id is None:
-        raise InvalidSessionError
+    session_id = context.get_singleton(create_token_decoder)(token)
     return await context.cache.get_or_build(
-        ("session", session_id),
+        session_id,
         [get_session_topic(session_id)],
         SESSION_CACHE_TTL,
         lambda: load_and_renew_session(context, session_id),

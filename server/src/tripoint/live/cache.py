@@ -35,11 +35,45 @@ def measure_entry(entry: CacheEntry) -> int:
     return ENTRY_OVERHEAD_BYTES + sys.getsizeof(entry.value)
 
 
+class EntryStore(LRUCache[Hashable, CacheEntry]):
+    """Indexes its keys by topic, so that an invalidation does not scan every cached session."""
+
+    def __init__(self, max_bytes: int) -> None:
+        super().__init__(max_bytes, measure_entry)
+        self.keys_by_topic: dict[str, set[Hashable]] = {}
+
+    def add_entry(self, key: Hashable, entry: CacheEntry) -> None:
+        self.pop(key, None)
+        self[key] = entry
+        for topic in entry.topics:
+            self.keys_by_topic.setdefault(topic, set()).add(key)
+
+    def delete_topic(self, topic: str) -> None:
+        for key in list(self.keys_by_topic.get(topic, ())):
+            del self[key]
+
+    def clear(self) -> None:
+        super().clear()
+        self.keys_by_topic.clear()
+
+    def __delitem__(self, key: Hashable) -> None:
+        """LRUCache also calls this to evict an entry."""
+        for topic in self[key].topics:
+            self.keys_by_topic[topic].remove(key)
+            if not self.keys_by_topic[topic]:
+                del self.keys_by_topic[topic]
+        super().__delitem__(key)
+
+
 class TopicCache:
     def __init__(self, clock: Clock, max_bytes: int = MAX_CACHE_BYTES) -> None:
         self._clock = clock
-        self._entries: LRUCache[Hashable, CacheEntry] = LRUCache(max_bytes, measure_entry)
+        self._entries = EntryStore(max_bytes)
         self._pending: dict[Hashable, PendingBuild] = {}
+
+    def find_value(self, key: Hashable) -> object | None:
+        entry = self._entries.get(key)
+        return entry.value if entry and self._clock.now() < entry.expires_at else None
 
     async def get_or_build(
         self,
@@ -49,9 +83,8 @@ class TopicCache:
         build: Callable[[], Awaitable[ValueT]],
     ) -> ValueT:
         """Return the value of `key`. Concurrent misses share one call of `build`."""
-        entry = self._entries.get(key)
-        if entry is not None and self._clock.now() < entry.expires_at:
-            return cast(ValueT, entry.value)
+        if (value := self.find_value(key)) is not None:
+            return cast(ValueT, value)
         if key not in self._pending:
             task = asyncio.create_task(self._build_entry(key, ttl, build))
             self._pending[key] = PendingBuild(task, frozenset(topics))
@@ -59,12 +92,11 @@ class TopicCache:
         return cast(ValueT, await asyncio.shield(self._pending[key].task))
 
     def invalidate_topics(self, topics: Collection[str]) -> None:
-        if not topics:
-            return
-        for store in (self._entries, self._pending):
-            stale_keys = [key for key, item in store.items() if not item.topics.isdisjoint(topics)]
-            for key in stale_keys:
-                del store[key]
+        for topic in topics:
+            self._entries.delete_topic(topic)
+        for key, pending in list(self._pending.items()):
+            if not pending.topics.isdisjoint(topics):
+                del self._pending[key]
 
     def clear(self) -> None:
         self._entries.clear()
@@ -77,7 +109,8 @@ class TopicCache:
             value = await build()
             if self._is_current_build(key):
                 expires_at = self._clock.now() + ttl
-                self._entries[key] = CacheEntry(value, self._pending[key].topics, expires_at)
+                entry = CacheEntry(value, self._pending[key].topics, expires_at)
+                self._entries.add_entry(key, entry)
             return value
         finally:
             if self._is_current_build(key):

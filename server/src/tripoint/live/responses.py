@@ -8,12 +8,19 @@ from dataclasses import dataclass
 from datetime import timedelta
 from http import HTTPStatus
 
+from cachetools import LRUCache
 from fastapi import Request, Response
 from pydantic import BaseModel
 
+from tripoint.accounts.viewer import Viewer, find_cached_viewer
+from tripoint.context import Context
 from tripoint.dependencies import get_context
 
 DEFAULT_TTL = timedelta(minutes=1)
+MAX_INDEXED_URL_COUNT = 10_000
+
+UrlKey = tuple[bytes, bool]
+"""The digest of a path and query string, and whether the viewer has Premium."""
 
 
 @dataclass(frozen=True, slots=True)
@@ -42,6 +49,8 @@ async def serve_cached_response(
     """Respond with the JSON that `build` returns, reusing it until `topics` change or `ttl` ends.
 
     `key` must contain everything that the body depends on, including the viewer's tier.
+    The middleware repeats the response for the same URL and tier without calling the route, so
+    neither `key` nor access to the route may depend on anything else.
     """
 
     async def build_compressed_body() -> CompressedBody:
@@ -49,6 +58,33 @@ async def serve_cached_response(
 
     context = await get_context(request)
     body = await context.cache.get_or_build(key, topics, ttl, build_compressed_body)
+    viewer: Viewer | None = getattr(request.state, "viewer", None)
+    for is_premium in [viewer.is_premium] if viewer else [False, True]:
+        context.get_singleton(create_url_index)[hash_url(request), is_premium] = key
+    return build_response(request, body)
+
+
+async def find_cached_response(request: Request) -> Response | None:
+    """Return what `serve_cached_response` served for this URL and tier, if it is still valid."""
+    context = await get_context(request)
+    viewer = await find_cached_viewer(context, request)
+    if viewer is None:
+        return None
+    key = context.get_singleton(create_url_index).get((hash_url(request), viewer.is_premium))
+    body = context.cache.find_value(key)
+    return build_response(request, body) if isinstance(body, CompressedBody) else None
+
+
+def create_url_index(_: Context) -> LRUCache[UrlKey, Hashable]:
+    return LRUCache(MAX_INDEXED_URL_COUNT)
+
+
+def hash_url(request: Request) -> bytes:
+    """A digest keeps an index entry small, however long the URL is."""
+    return hashlib.sha256(request.scope["raw_path"] + b"?" + request.scope["query_string"]).digest()
+
+
+def build_response(request: Request, body: CompressedBody) -> Response:
     headers = {"ETag": body.etag, "Cache-Control": "private, no-cache", "Vary": "Accept-Encoding"}
     if body.etag in request.headers.get("if-none-match", ""):
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)

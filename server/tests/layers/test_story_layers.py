@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.stories import NO_LOCATION, create_story
+from tripoint.layers.chokepoints import CHOKEPOINTS
 from tripoint.news.categories import Category
 
 
@@ -75,6 +76,15 @@ async def test_surge_of_security_coverage_is_a_hotspot(reader, context, clock):
     assert (details["storyCount"], details["baselineStoryCount"]) == (3, 1)
 
 
+@pytest.mark.parametrize("location_name", ["Lomé", "N'Djamena", "Tromsø", "The Hague"])
+async def test_hotspot_opens_whatever_its_name_contains(reader, context, location_name):
+    await create_stories(context, 2, location_name=location_name)
+
+    hotspot = await reader.get_only_feature("intelligence_hotspots")
+
+    assert hotspot["properties"]["title"] == location_name
+
+
 async def test_coverage_at_its_baseline_is_no_hotspot(reader, context, clock):
     await create_stories(context, 14, published_at=clock.now() - timedelta(days=5))
     await create_stories(context, 2)
@@ -105,6 +115,17 @@ async def test_chokepoint_severity_follows_its_security_stories(
     chokepoint = await reader.get_feature("chokepoints:strait-of-hormuz")
 
     assert chokepoint["properties"]["severity"] == expected
+
+
+@pytest.mark.parametrize(
+    "name", [*(item.name for item in CHOKEPOINTS), "Bab al-Mandab", "Red Sea", "Øresund", "Öresund"]
+)
+async def test_chokepoint_is_rated_by_a_story_that_names_it(reader, context, name):
+    await create_story(context, f"Tanker seized near {name}", **NO_LOCATION)
+
+    features = await reader.list_features("chokepoints")
+
+    assert [feature["properties"]["severity"] for feature in features].count("medium") == 1
 
 
 async def test_chokepoint_lists_only_its_own_verified_stories(reader, context):

@@ -62,7 +62,6 @@ async def create_story(
         source_count=source_count,
         source_times=source_times,
         rank_score=compute_rank_score(source_times),
-        search_text=build_search_text([headline]),
         **ODESA,
     )
     if source_count >= 3:
@@ -70,6 +69,7 @@ async def create_story(
         story.verified_at = sources[2].published_at
         story.verifying_source_id = sources[2].id
     story.sqlmodel_update(overrides)
+    story.search_text = build_search_text([headline, story.location_name or ""])
     async with context.begin_transaction() as session:
         session.add(story)
         await session.flush()

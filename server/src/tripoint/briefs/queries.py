@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, select, tuple_
+from sqlmodel import ARRAY, String, col, func, literal, select, true, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.briefs.editions import BriefKind, Edition, get_current_edition
@@ -46,11 +46,7 @@ async def load_brief(session: AsyncSession, brief_id: UUID) -> Brief:
 
 
 async def load_region_list(session: AsyncSession, *, is_premium: bool) -> RegionList:
-    latest_briefs = await session.exec(
-        select(Brief)
-        .distinct(col(Brief.region_id), col(Brief.kind))
-        .order_by(col(Brief.region_id), col(Brief.kind), col(Brief.cutoff_at).desc())
-    )
+    latest_briefs = await list_latest_briefs(session)
     previews = {
         (brief.region_id, brief.kind): BriefPreview.model_validate(brief) for brief in latest_briefs
     }
@@ -68,6 +64,21 @@ async def load_region_list(session: AsyncSession, *, is_premium: bool) -> Region
             for region_id in RegionId
         ]
     )
+
+
+async def list_latest_briefs(session: AsyncSession) -> list[Brief]:
+    """One index lookup for each region and kind, where DISTINCT ON would sort every brief."""
+    regions = func.unnest(literal(list(RegionId), ARRAY(String))).alias()
+    kinds = func.unnest(literal(list(BriefKind), ARRAY(String))).alias()
+    latest_id = (
+        select(Brief.id)
+        .where(Brief.region_id == regions.column, Brief.kind == kinds.column)
+        .order_by(col(Brief.cutoff_at).desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    latest_ids = select(latest_id).select_from(regions.join(kinds, true()))
+    return list(await session.exec(select(Brief).where(col(Brief.id).in_(latest_ids))))
 
 
 async def load_brief_page(

@@ -34,13 +34,10 @@ MAX_SITE_DISTANCE_KM = 50
 async def list_severe_hazards(
     session: AsyncSession, region_id: RegionId, edition: Edition
 ) -> list[FeatureProperties]:
-    hazards = await list_region_features(session, region_id, HAZARD_NAMES, edition.cutoff_at)
-    return [
-        hazard
-        for hazard in hazards
-        if hazard.severity in (Severity.HIGH, Severity.CRITICAL)
-        and hazard.started_at <= edition.cutoff_at
-    ]
+    hazards = await list_region_features(
+        session, region_id, HAZARD_NAMES, edition.cutoff_at, (Severity.HIGH, Severity.CRITICAL)
+    )
+    return [hazard for hazard in hazards if hazard.started_at <= edition.cutoff_at]
 
 
 async def list_nearby_sites(

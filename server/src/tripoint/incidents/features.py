@@ -2,7 +2,8 @@
 
 from datetime import datetime, timedelta
 
-from sqlmodel import col, or_, select
+from sqlalchemy import ColumnElement
+from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.geography.geometry import build_point
@@ -18,7 +19,9 @@ MAX_CLOSED_AGE = timedelta(hours=1)
 MAX_POLL_AGE = timedelta(minutes=15)
 
 
-async def list_current_incidents(session: AsyncSession, now: datetime) -> list[Incident]:
+async def list_current_incidents(
+    session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
+) -> list[Incident]:
     """Return the active and the recently closed incidents, newest first."""
     statement = (
         select(Incident)
@@ -28,14 +31,24 @@ async def list_current_incidents(session: AsyncSession, now: datetime) -> list[I
                 Incident.status == IncidentStatus.ACTIVE,
                 Incident.confirmed_at > now - MAX_CLOSED_AGE,
             ),
+            *conditions,
         )
         .order_by(col(Incident.started_at).desc(), col(Incident.id))
     )
     return list(await session.exec(statement))
 
 
-async def list_incident_features(session: AsyncSession, now: datetime) -> list[MapFeature]:
-    return [build_feature(incident) for incident in await list_current_incidents(session, now)]
+async def list_incident_features(
+    session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
+) -> list[MapFeature]:
+    return list(map(build_feature, await list_current_incidents(session, now, *conditions)))
+
+
+async def count_active_incidents(session: AsyncSession, now: datetime) -> int:
+    statement = select(func.count()).where(
+        Incident.status == IncidentStatus.ACTIVE, Incident.confirmed_at > now - MAX_UNCONFIRMED_AGE
+    )
+    return (await session.exec(statement)).one()
 
 
 def build_feature(incident: Incident) -> MapFeature:

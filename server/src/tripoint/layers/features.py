@@ -1,7 +1,6 @@
 """Serves the features of any layer, whether they are stored or computed."""
 
-import asyncio
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -10,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.incidents.agencies import AGENCIES
 from tripoint.incidents.features import list_incident_features
+from tripoint.incidents.tables import Incident
 from tripoint.layers.aircraft.queries import list_aircraft_features
 from tripoint.layers.chokepoints import list_chokepoints
 from tripoint.layers.definitions import LayerId
@@ -17,13 +17,16 @@ from tripoint.layers.queries import (
     build_map_feature,
     build_map_features,
     load_feature_rows,
+    load_feature_summaries,
     merge_details,
 )
 from tripoint.layers.related_stories import MAX_RELATED_STORY_COUNT, list_related_stories
 from tripoint.layers.schemas import FeatureDetail, MapFeature, SourceCredit
 from tripoint.layers.sources import SOURCES_BY_ID
 from tripoint.layers.story_features import StoryFeature, list_hotspots, list_news_pins
-from tripoint.layers.tables import StoredFeature
+from tripoint.layers.tables import StoredFeature, TrackedAircraft
+from tripoint.layers.values import MAX_TEXT_LENGTH
+from tripoint.news.search import build_keyword_condition
 from tripoint.news.tables import Story
 
 STORY_LAYERS: dict[LayerId, Callable[[AsyncSession, datetime], Awaitable[list[StoryFeature]]]] = {
@@ -35,15 +38,22 @@ STORY_LAYERS: dict[LayerId, Callable[[AsyncSession, datetime], Awaitable[list[St
 
 async def list_layer_features(
     session: AsyncSession, layer_id: LayerId, now: datetime
-) -> list[MapFeature]:
+) -> Iterable[MapFeature]:
+    """The features of a stored layer are built while the result is iterated."""
     if layer_id in STORY_LAYERS:
         return [item.feature for item in await STORY_LAYERS[layer_id](session, now)]
     if layer_id is LayerId.US_INCIDENTS:
         return await list_incident_features(session, now)
     if layer_id is LayerId.MILITARY_AIRCRAFT:
         return await list_aircraft_features(session, now)
-    rows = await load_feature_rows(session, col(StoredFeature.layer_id) == layer_id, now)
-    return await asyncio.to_thread(build_map_features, rows)
+    rows = await load_feature_summaries(session, col(StoredFeature.layer_id) == layer_id, now)
+    return build_map_features(rows)
+
+
+def serialize_collection(features: Iterable[MapFeature]) -> bytes:
+    """Return the JSON of a MapFeatureCollection, with only one feature's model in memory."""
+    items = b",".join(feature.model_dump_json().encode() for feature in features)
+    return b'{"type":"FeatureCollection","features":[%b]}' % items
 
 
 async def find_feature_detail(
@@ -77,8 +87,12 @@ async def find_story_feature_detail(
 ) -> FeatureDetail | None:
     if layer_id is LayerId.VERIFIED_NEWS:
         candidates = await list_news_pins(session, now, col(Story.id) == parse_uuid_key(feature_id))
+    elif layer_id is LayerId.CHOKEPOINTS:
+        candidates = await list_chokepoints(session, now, get_feature_key(feature_id))
     else:
-        candidates = await STORY_LAYERS[layer_id](session, now)
+        # The key is the slug of a location name, and a story's search text includes that name.
+        names_location = build_keyword_condition([get_feature_key(feature_id)[:MAX_TEXT_LENGTH]])
+        candidates = await list_hotspots(session, now, names_location)
     for item in candidates:
         if item.feature.properties.id == feature_id:
             stories = item.stories[:MAX_RELATED_STORY_COUNT]
@@ -92,7 +106,13 @@ async def find_summary_detail(
     session: AsyncSession, layer_id: LayerId, feature_id: str, now: datetime
 ) -> FeatureDetail | None:
     """Return an incident or aircraft, whose details are served by its own route."""
-    for feature in await list_layer_features(session, layer_id, now):
+    if layer_id is LayerId.US_INCIDENTS:
+        has_id = col(Incident.id) == parse_uuid_key(feature_id)
+        candidates = await list_incident_features(session, now, has_id)
+    else:
+        has_id = col(TrackedAircraft.id) == get_feature_key(feature_id)
+        candidates = await list_aircraft_features(session, now, has_id)
+    for feature in candidates:
         if feature.properties.id == feature_id:
             source_credits = list(get_layer_credits(layer_id).values())
             return FeatureDetail(**dict(feature), credits=source_credits, stories=[])
@@ -106,8 +126,12 @@ def get_layer_credits(layer_id: LayerId) -> dict[str, SourceCredit]:
     return {item.id: item.credit for item in SOURCES_BY_ID.values() if layer_id in item.layer_ids}
 
 
+def get_feature_key(feature_id: str) -> str:
+    return feature_id.partition(":")[2]
+
+
 def parse_uuid_key(feature_id: str) -> UUID | None:
     try:
-        return UUID(feature_id.partition(":")[2])
+        return UUID(get_feature_key(feature_id))
     except ValueError:
         return None

@@ -7,8 +7,7 @@ from datetime import datetime
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.context import Context
-from tripoint.incidents.features import list_coverage_areas, list_incident_features
-from tripoint.incidents.tables import IncidentStatus
+from tripoint.incidents.features import count_active_incidents, list_coverage_areas
 from tripoint.ingestion.catalogue import IMPORTABLE_SOURCES, get_enabled_sources
 from tripoint.ingestion.state import get_source_states
 from tripoint.layers.aircraft.queries import count_aircraft
@@ -51,15 +50,12 @@ async def load_layer_list(context: Context) -> LayerList:
 
 
 async def count_features(session: AsyncSession, now: datetime) -> dict[LayerId, int]:
-    incidents = await list_incident_features(session, now)
     return await count_stored_features(session, now) | {
         LayerId.VERIFIED_NEWS: await count_news_pins(session, now),
         LayerId.INTELLIGENCE_HOTSPOTS: len(await list_hotspots(session, now)),
         LayerId.CHOKEPOINTS: len(CHOKEPOINTS),
         LayerId.MILITARY_AIRCRAFT: await count_aircraft(session, now),
-        LayerId.US_INCIDENTS: sum(
-            item.properties.incident_status is IncidentStatus.ACTIVE for item in incidents
-        ),
+        LayerId.US_INCIDENTS: await count_active_incidents(session, now),
     }
 
 

@@ -1,7 +1,8 @@
 """Reads of stored features."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime
+from typing import Any, NamedTuple
 
 from sqlalchemy import ColumnElement
 from sqlmodel import col, func, select
@@ -11,10 +12,25 @@ from tripoint.geography.regions import RegionId
 from tripoint.layers.definitions import LayerId
 from tripoint.layers.records import group_items
 from tripoint.layers.schemas import FeatureProperties, MapFeature
-from tripoint.layers.severity import get_highest_severity, get_severity_rank
+from tripoint.layers.severity import Severity, get_highest_severity, get_severity_rank
 from tripoint.layers.tables import StoredFeature
 
 GRID_CELL_DEGREES = 5
+BATCH_SIZE = 1000
+
+
+class FeatureSummary(NamedTuple):
+    """The StoredFeature columns that the map shows. A tuple is far cheaper than an ORM object."""
+
+    id: str
+    layer_id: LayerId
+    title: str
+    severity: Severity
+    geometry: dict[str, Any]
+    longitude: float
+    latitude: float
+    started_at: datetime
+    updated_at: datetime
 
 
 def is_feature_current(now: datetime) -> ColumnElement[bool]:
@@ -32,22 +48,41 @@ async def load_feature_rows(
     return (await session.exec(statement)).all()
 
 
-async def count_stored_features(session: AsyncSession, now: datetime) -> dict[LayerId, int]:
+async def load_feature_summaries(
+    session: AsyncSession, condition: ColumnElement[bool], now: datetime
+) -> list[FeatureSummary]:
     statement = (
-        select(col(StoredFeature.layer_id), func.count(col(StoredFeature.id).distinct()))
-        .where(is_feature_current(now))
-        .group_by(col(StoredFeature.layer_id))
+        select(*(getattr(StoredFeature, name) for name in FeatureSummary._fields))
+        .where(condition, is_feature_current(now))
+        .order_by(col(StoredFeature.id), col(StoredFeature.source_id))
     )
+    # Between batches, the event loop serves other requests.
+    batches = (await session.stream(statement)).yield_per(BATCH_SIZE).partitions()
+    return [FeatureSummary(*row) async for batch in batches for row in batch]
+
+
+async def count_stored_features(session: AsyncSession, now: datetime) -> dict[LayerId, int]:
+    # PostgreSQL can hash a DISTINCT subquery, but always sorts for count(DISTINCT).
+    keys = select(StoredFeature.layer_id, StoredFeature.id).where(is_feature_current(now))
+    layer_id = keys.distinct().subquery().c.layer_id
+    statement = select(layer_id, func.count()).group_by(layer_id)
     return dict((await session.exec(statement)).all())
 
 
 async def list_region_features(
-    session: AsyncSession, region_id: RegionId, layer_ids: Iterable[LayerId], now: datetime
+    session: AsyncSession,
+    region_id: RegionId,
+    layer_ids: Iterable[LayerId],
+    now: datetime,
+    severities: Iterable[Severity] = Severity,
 ) -> list[FeatureProperties]:
     """Return the region's current features of `layer_ids`: most severe first, then latest."""
     is_in_region = col(StoredFeature.region_ids).contains([region_id.value])
     condition = is_in_region & col(StoredFeature.layer_id).in_(list(layer_ids))
-    features = build_map_features(await load_feature_rows(session, condition, now))
+    # The sources of one feature can differ in severity, and each of their rows is needed.
+    ids = select(StoredFeature.id).where(col(StoredFeature.severity).in_(list(severities)))
+    condition &= col(StoredFeature.id).in_(ids)
+    features = build_map_features(await load_feature_summaries(session, condition, now))
     return sorted(
         (feature.properties for feature in features),
         key=lambda item: (get_severity_rank(item.severity), item.started_at),
@@ -55,17 +90,17 @@ async def list_region_features(
     )
 
 
-def build_map_features(rows: Iterable[StoredFeature]) -> list[MapFeature]:
+def build_map_features(rows: Iterable[FeatureSummary]) -> Iterator[MapFeature]:
     """Order by grid cell: neighbours share names and digits, so the response compresses better."""
     groups = group_items(rows, lambda row: row.id).values()
-    return [build_map_feature(group) for group in sorted(groups, key=get_grid_cell)]
+    yield from map(build_map_feature, sorted(groups, key=get_grid_cell))
 
 
-def get_grid_cell(rows: Sequence[StoredFeature]) -> tuple[float, float]:
+def get_grid_cell(rows: Sequence[FeatureSummary]) -> tuple[float, float]:
     return rows[0].longitude // GRID_CELL_DEGREES, rows[0].latitude // GRID_CELL_DEGREES
 
 
-def build_map_feature(rows: Sequence[StoredFeature]) -> MapFeature:
+def build_map_feature(rows: Sequence[FeatureSummary | StoredFeature]) -> MapFeature:
     """Combine the sources' accounts of one feature, preferring a track to a point."""
     outlined = next((row for row in rows if row.geometry["type"] != "Point"), None)
     primary = outlined or rows[0]

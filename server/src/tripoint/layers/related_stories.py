@@ -8,7 +8,7 @@ from datetime import datetime, timedelta
 
 from shapely import Point
 from sqlalchemy import ColumnElement
-from sqlmodel import col, func, select
+from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.geography.geometry import compute_bounds, compute_distance_km, convert_to_shape
@@ -19,6 +19,7 @@ from tripoint.layers.story_features import list_visible_stories
 from tripoint.layers.tables import StoredFeature
 from tripoint.news.categories import Category
 from tripoint.news.schemas import StorySummary
+from tripoint.news.search import build_keyword_condition
 from tripoint.news.tables import Story
 
 MAX_RELATED_STORY_COUNT = 5
@@ -45,25 +46,51 @@ def match_headline(pattern: str) -> ColumnElement[bool]:
     return col(Story.headline).regexp_match(rf"\m({pattern})", "i")
 
 
+def match_phrases(*phrases: str, pattern: str = "") -> ColumnElement[bool]:
+    """Find `phrases` in the search index, then require `pattern`, or a phrase, in the headline."""
+    return build_keyword_condition(phrases) & match_headline(pattern or "|".join(phrases))
+
+
 RELATION_RULES = {
     LayerId.CONFLICT_ZONES: RelationRule(col(Story.category) == Category.CONFLICT, 25),
     LayerId.EARTHQUAKES: RelationRule(
-        match_headline("(earth)?quake|tremor|aftershock|tsunami"), EARTHQUAKE_RADIUS_KM
+        match_phrases("earthquake", "quake", "tremor", "aftershock", "tsunami"),
+        EARTHQUAKE_RADIUS_KM,
     ),
-    LayerId.WILDFIRES: RelationRule(match_headline("(wild|bush|brush |forest )fire"), 120),
-    LayerId.STORMS: RelationRule(match_headline("hurricane|typhoon|cyclone|tropical storm"), 500),
-    LayerId.VOLCANOES: RelationRule(match_headline("volcan|eruption|lava|ash (cloud|plume)"), 150),
-    LayerId.FLOODS: RelationRule(match_headline("flood|monsoon|torrential"), 300),
+    LayerId.WILDFIRES: RelationRule(
+        match_phrases("wildfire", "bushfire", "brush fire", "forest fire"), 120
+    ),
+    LayerId.STORMS: RelationRule(
+        match_phrases("hurricane", "typhoon", "cyclone", "tropical storm"), 500
+    ),
+    LayerId.VOLCANOES: RelationRule(
+        match_phrases("volcan", "eruption", "lava", "ash cloud", "ash plume"), 150
+    ),
+    LayerId.FLOODS: RelationRule(match_phrases("flood", "monsoon", "torrential"), 300),
     LayerId.US_WEATHER_ALERTS: RelationRule(
-        match_headline("storm|tornado|hurricane|blizzard|flood|heat ?wave"), 100, False
+        match_phrases(
+            "storm", "tornado", "hurricane", "blizzard", "flood", "heat wave", "heatwave"
+        ),
+        100,
+        False,
     ),
-    LayerId.MILITARY_BASES: RelationRule(match_headline(r"(air)?bases?\M|airfield"), 40, False),
+    LayerId.MILITARY_BASES: RelationRule(
+        match_phrases("base", "airbase", "airfield", pattern=r"(air)?bases?\M|airfield"), 40, False
+    ),
     LayerId.NUCLEAR_SITES: RelationRule(
-        match_headline("reactor|nuclear (power|plant|site|station|facilit)"), 70, False
+        match_phrases(
+            "reactor", "nuclear", pattern="reactor|nuclear (power|plant|site|station|facilit)"
+        ),
+        70,
+        False,
     ),
-    LayerId.UNDERSEA_CABLES: RelationRule(match_headline(r"cables?\M(?! car)"), 150, False),
-    LayerId.PIPELINES: RelationRule(match_headline("pipeline"), 50, False),
-    LayerId.CYBER_THREATS: RelationRule(match_headline("cyber|hack|ransomware|botnet|malware"), 0),
+    LayerId.UNDERSEA_CABLES: RelationRule(
+        match_phrases("cable", pattern=r"cables?\M(?! car)"), 150, False
+    ),
+    LayerId.PIPELINES: RelationRule(match_phrases("pipeline"), 50, False),
+    LayerId.CYBER_THREATS: RelationRule(
+        match_phrases("cyber", "hack", "ransomware", "botnet", "malware"), 0
+    ),
 }
 
 
@@ -94,10 +121,17 @@ def is_story_on_route(story: StorySummary, feature: MapFeature, radius_km: float
 
 async def has_stronger_neighbor(session: AsyncSession, earthquake: StoredFeature) -> bool:
     """Return True for a foreshock or aftershock, since the coverage is about the main shock."""
-    time = earthquake.started_at
+    time, latitude = earthquake.started_at, earthquake.latitude
+    longitude_margin, latitude_margin = compute_margins(EARTHQUAKE_RADIUS_KM, latitude)
+    west, east = earthquake.longitude - longitude_margin, earthquake.longitude + longitude_margin
+    longitude = col(StoredFeature.longitude)
     positions = await session.exec(
         select(StoredFeature.longitude, StoredFeature.latitude).where(
             StoredFeature.layer_id == LayerId.EARTHQUAKES,
+            col(StoredFeature.latitude).between(
+                latitude - latitude_margin, latitude + latitude_margin
+            ),
+            or_(*(longitude.between(west + offset, east + offset) for offset in (-360, 0, 360))),
             col(StoredFeature.details)["magnitude"].as_float()
             > (earthquake.details["magnitude"] or 0),
             col(StoredFeature.started_at).between(
@@ -126,9 +160,14 @@ def is_story_at_feature(
 def is_story_near(feature: MapFeature, radius_km: float) -> ColumnElement[bool]:
     """Match stories pinned within `radius_km` of the feature's bounding box."""
     west, south, east, north = compute_bounds(feature.geometry)
-    latitude_margin = radius_km / KM_PER_DEGREE
-    longitude_margin = latitude_margin / max(math.cos(math.radians((south + north) / 2)), 0.1)
+    longitude_margin, latitude_margin = compute_margins(radius_km, (south + north) / 2)
     longitude_offset = func.abs(col(Story.longitude) - (west + east) / 2)
     wrapped_offset = func.least(longitude_offset, func.abs(360 - longitude_offset))
     is_near_latitude = col(Story.latitude).between(south - latitude_margin, north + latitude_margin)
     return is_near_latitude & (wrapped_offset <= (east - west) / 2 + longitude_margin)
+
+
+def compute_margins(radius_km: float, latitude: float) -> tuple[float, float]:
+    """Return `radius_km` at `latitude` in degrees of longitude and of latitude."""
+    latitude_margin = radius_km / KM_PER_DEGREE
+    return latitude_margin / max(math.cos(math.radians(latitude)), 0.1), latitude_margin

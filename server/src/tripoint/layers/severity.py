@@ -11,8 +11,11 @@ class Severity(StrEnum):
     CRITICAL = "critical"
 
 
+SEVERITY_RANKS = {severity: rank for rank, severity in enumerate(Severity)}
+
+
 def get_severity_rank(severity: Severity) -> int:
-    return list(Severity).index(severity)
+    return SEVERITY_RANKS[severity]
 
 
 def get_highest_severity(*severities: Severity) -> Severity:

@@ -4,21 +4,30 @@ import asyncio
 import hashlib
 from collections.abc import Collection, Iterable, Mapping
 from datetime import datetime
-from typing import Any
+from typing import Any, NamedTuple
 
 from sqlalchemy import String, any_, literal
 from sqlalchemy.dialects.postgresql import ARRAY, insert
-from sqlalchemy.orm import defer
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.geography.geometry import compute_anchor
 from tripoint.geography.regions import get_region_id
 from tripoint.layers.countries import find_country_codes
-from tripoint.layers.definitions import get_layer_topic
+from tripoint.layers.definitions import LayerId, get_layer_topic
 from tripoint.layers.records import FeatureRecord
 from tripoint.layers.tables import StoredFeature
 from tripoint.live.changes import publish_changes
+
+
+class StoredVersion(NamedTuple):
+    """The StoredFeature columns that a new snapshot is compared with."""
+
+    id: str
+    layer_id: LayerId
+    dataset: str
+    content_hash: str
+    started_at: datetime
 
 
 async def store_snapshot(
@@ -30,7 +39,7 @@ async def store_snapshot(
     is_complete: bool = True,
 ) -> None:
     """Upsert `records`. If `is_complete`, delete the other rows of their datasets."""
-    stored = await load_stored_features(session, source_id)
+    stored = await load_stored_versions(session, source_id)
     records_by_id = assign_stable_ids(records, stored)
     changed_rows = await asyncio.to_thread(
         build_changed_rows, source_id, records_by_id, stored, now
@@ -54,10 +63,10 @@ async def store_snapshot(
     await publish_changes(session, set(map(get_layer_topic, layer_ids)))
 
 
-async def load_stored_features(session: AsyncSession, source_id: str) -> dict[str, StoredFeature]:
-    statement = select(StoredFeature).where(StoredFeature.source_id == source_id)
-    geometry_column: Any = StoredFeature.geometry
-    return {row.id: row for row in await session.exec(statement.options(defer(geometry_column)))}
+async def load_stored_versions(session: AsyncSession, source_id: str) -> dict[str, StoredVersion]:
+    columns = [getattr(StoredFeature, name) for name in StoredVersion._fields]
+    rows = await session.exec(select(*columns).where(StoredFeature.source_id == source_id))
+    return {row.id: StoredVersion(*row) for row in rows}
 
 
 def assign_stable_ids(
@@ -79,7 +88,7 @@ def get_revision_time(record: FeatureRecord) -> float:
 def build_changed_rows(
     source_id: str,
     records_by_id: Mapping[str, FeatureRecord],
-    stored: Mapping[str, StoredFeature],
+    stored: Mapping[str, StoredVersion],
     now: datetime,
 ) -> list[dict[str, Any]]:
     rows = []

@@ -1,5 +1,6 @@
 """The `verified_news` and `intelligence_hotspots` layers, computed from verified stories."""
 
+import asyncio
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -48,7 +49,8 @@ async def list_visible_stories(
         .order_by(col(Story.rank_score).desc(), col(Story.id).desc())
         .limit(limit)
     )
-    return [build_story_summary(story, now) for story in await session.exec(statement)]
+    stories = (await session.exec(statement)).all()
+    return await asyncio.to_thread(lambda: [build_story_summary(story, now) for story in stories])
 
 
 def is_story_located() -> ColumnElement[bool]:
@@ -64,7 +66,9 @@ async def list_news_pins(
     session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
 ) -> list[StoryFeature]:
     stories = await list_visible_stories(session, now, is_story_located(), *conditions)
-    return [build_news_pin(story, story.location) for story in stories if story.location]
+    return await asyncio.to_thread(
+        lambda: [build_news_pin(story, story.location) for story in stories if story.location]
+    )
 
 
 def build_news_pin(story: StorySummary, location: StoryLocation) -> StoryFeature:
@@ -86,31 +90,38 @@ def build_news_pin(story: StorySummary, location: StoryLocation) -> StoryFeature
     return StoryFeature(MapFeature(geometry=geometry, properties=properties), [story])
 
 
-async def list_hotspots(session: AsyncSession, now: datetime) -> list[StoryFeature]:
+async def list_hotspots(
+    session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
+) -> list[StoryFeature]:
     """Return the locations whose security coverage of the last day exceeds its daily baseline."""
     stories = await list_visible_stories(
         session,
         now,
         col(Story.category).in_(SECURITY_CATEGORIES),
         col(Story.verified_at) > now - HOTSPOT_WINDOW,
+        *conditions,
     )
-    baselines = await load_daily_baselines(session, now - HOTSPOT_WINDOW)
     groups = group_items(stories, lambda story: story.location and story.location.name)
+    groups = {
+        name: group for name, group in groups.items() if len(group) >= MIN_HOTSPOT_STORY_COUNT
+    }
+    baselines = await load_daily_baselines(session, list(groups), now - HOTSPOT_WINDOW)
     return [
-        build_hotspot(location, group, baselines.get(location.name, 0))
-        for group in groups.values()
-        if (location := group[0].location)
-        and len(group) >= MIN_HOTSPOT_STORY_COUNT
-        and len(group) > baselines.get(location.name, 0)
+        build_hotspot(location, group, baselines.get(name, 0))
+        for name, group in groups.items()
+        if (location := group[0].location) and len(group) > baselines.get(name, 0)
     ]
 
 
-async def load_daily_baselines(session: AsyncSession, end: datetime) -> dict[str | None, float]:
+async def load_daily_baselines(
+    session: AsyncSession, location_names: Sequence[str | None], end: datetime
+) -> dict[str | None, float]:
     """Return the mean number of security stories a day before `end`, by location name."""
     statement = (
         select(col(Story.location_name), func.count())
         .where(
             is_story_corroborated(),
+            col(Story.location_name).in_(location_names),
             col(Story.category).in_(SECURITY_CATEGORIES),
             col(Story.verified_at).between(end - timedelta(days=BASELINE_DAY_COUNT), end),
         )

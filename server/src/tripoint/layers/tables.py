@@ -15,7 +15,8 @@ class StoredFeature(SQLModel, table=True):
 
     __tablename__ = "map_feature"
     __table_args__ = (
-        Index("ix_map_feature_layer", "layer_id"),
+        Index("ix_map_feature_layer", "layer_id", "latitude", "longitude"),
+        Index("ix_map_feature_severity", "severity"),
         Index("ix_map_feature_regions", "region_ids", postgresql_using="gin"),
     )
 

@@ -1,21 +1,26 @@
 """Keeps a worker's in-memory story index equal to the database."""
 
 import asyncio
-from collections.abc import AsyncIterator, Iterable
+from collections import defaultdict
+from collections.abc import AsyncIterator, Iterable, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.context import Context
 from tripoint.database import acquire_transaction_lock
+from tripoint.news.articles import Article
 from tripoint.news.clustering.index import StoryIndex
-from tripoint.news.story_rows import restore_cluster
+from tripoint.news.story_rows import ARTICLE_FIELD_NAMES, restore_cluster
 from tripoint.news.tables import ClusteringState, Story, StorySource
 from tripoint.news.visibility import STORY_LIFETIME
+
+BATCH_SIZE = 1000
 
 
 @dataclass
@@ -63,26 +68,35 @@ async def refresh_replica(session: AsyncSession, replica: IndexReplica, cutoff: 
     index.evict_clusters(cutoff)
     for story_id in replica.unconfirmed_ids & index.clusters.keys():
         index.remove_cluster(index.clusters[story_id])
-    rows = await session.exec(
-        select(Story, StorySource)
-        .join(StorySource)
-        .where(
-            Story.language == index.language,
-            Story.last_seen > cutoff,
-            (col(Story.revision) > replica.revision) | col(Story.id).in_(replica.unconfirmed_ids),
-        )
+    is_changed = (col(Story.revision) > replica.revision) | col(Story.id).in_(
+        replica.unconfirmed_ids
     )
-    await asyncio.to_thread(restore_clusters, index, rows.all())
+    is_due = (col(Story.language) == index.language) & (col(Story.last_seen) > cutoff) & is_changed
+    if stories := (await session.exec(select(Story).where(is_due))).all():
+        articles_by_story = await load_articles(session, is_due)
+        await asyncio.to_thread(restore_clusters, index, stories, articles_by_story)
     state = await session.get(ClusteringState, index.language)
     replica.revision = state.revision if state else 0
     replica.unconfirmed_ids = set()
 
 
-def restore_clusters(index: StoryIndex, rows: Iterable[tuple[Story, StorySource]]) -> None:
-    stories: dict[UUID, tuple[Story, list[StorySource]]] = {}
-    for story, source in rows:
-        stories.setdefault(story.id, (story, []))[1].append(source)
-    clusters = [restore_cluster(story, sources) for story, sources in stories.values()]
+async def load_articles(
+    session: AsyncSession, story_condition: ColumnElement[bool]
+) -> dict[UUID, list[Article]]:
+    """Read columns in batches, since ORM objects for a whole index would outweigh the index."""
+    columns = [getattr(StorySource, name) for name in ["story_id", *ARTICLE_FIELD_NAMES]]
+    result = await session.stream(select(*columns).join(Story).where(story_condition))
+    articles_by_story: dict[UUID, list[Article]] = defaultdict(list)
+    async for batch in result.yield_per(BATCH_SIZE).partitions():
+        for story_id, *values in batch:
+            articles_by_story[story_id].append(Article(*values))
+    return articles_by_story
+
+
+def restore_clusters(
+    index: StoryIndex, stories: Iterable[Story], articles_by_story: Mapping[UUID, list[Article]]
+) -> None:
+    clusters = [restore_cluster(story, articles_by_story[story.id]) for story in stories]
     # Looking up by article also finds the stories that another worker has merged away.
     for article in (article for cluster in clusters for article in cluster.articles):
         if outdated_cluster := index.find_cluster(article):

@@ -14,9 +14,18 @@ def build_search_text(texts: Iterable[str]) -> str:
 
 def build_search_condition(query: str) -> ColumnElement[bool]:
     """Match stories that contain every word of `query`. The last word may be incomplete."""
-    words = list_search_words(query)
-    expression = f"{' & '.join(words)}:*" if words else ""
-    return SEARCH_VECTOR.bool_op("@@")(func.to_tsquery(SEARCH_CONFIGURATION, expression))
+    return SEARCH_VECTOR.bool_op("@@")(func.to_tsquery(SEARCH_CONFIGURATION, build_tsquery(query)))
+
+
+def build_keyword_condition(phrases: Iterable[str]) -> ColumnElement[bool]:
+    """Match stories that contain the words of any of `phrases`, unstemmed, the last as a prefix."""
+    expression = " | ".join(map(build_tsquery, phrases))
+    return SEARCH_VECTOR.bool_op("@@")(func.to_tsquery("simple", expression))
+
+
+def build_tsquery(text: str) -> str:
+    words = list_search_words(text)
+    return f"{' & '.join(words)}:*" if words else ""
 
 
 def list_search_words(text: str) -> list[str]:

@@ -1,6 +1,5 @@
 """Converts between clusters and the rows that store them."""
 
-from collections.abc import Iterable
 from dataclasses import dataclass, fields
 from typing import Any
 
@@ -14,7 +13,7 @@ from tripoint.news.clustering.verification import MIN_SOURCE_COUNT
 from tripoint.news.independence import Duplicate, count_sources
 from tripoint.news.ranking import compute_rank_score
 from tripoint.news.search import build_search_text
-from tripoint.news.tables import Story, StorySource, StoryStatus
+from tripoint.news.tables import Story, StoryStatus
 
 ARTICLE_FIELD_NAMES = [field.name for field in fields(Article)]
 
@@ -88,13 +87,12 @@ def build_source_row(cluster: Cluster, article: Article, duplicate: Duplicate | 
     }
 
 
-def restore_cluster(story: Story, sources: Iterable[StorySource]) -> Cluster:
-    articles = [Article(**get_article_fields(source)) for source in sources]
+def restore_cluster(story: Story, articles: list[Article]) -> Cluster:
     members = [build_member(article, story.language) for article in articles]
     quorum = count_sources(articles).independent_articles[:MIN_SOURCE_COUNT]
     quorum_ids = frozenset(article.id for article in quorum if story.verified_at)
     return Cluster(story.id, members, story.merged_ids, quorum_ids)
 
 
-def get_article_fields(article: Article | StorySource) -> Row:
+def get_article_fields(article: Article) -> Row:
     return {name: getattr(article, name) for name in ARTICLE_FIELD_NAMES}

@@ -41,9 +41,16 @@ class Story(SQLModel, table=True):
         Index("ix_story_category", "category", "verified_at", "id", postgresql_where=IS_VERIFIED),
         Index("ix_story_regions", "region_ids", postgresql_using="gin"),
         Index(
+            "ix_story_verified_regions",
+            "region_ids",
+            postgresql_using="gin",
+            postgresql_where=IS_VERIFIED,
+        ),
+        Index(
             "ix_story_search", "search_vector", postgresql_using="gin", postgresql_where=IS_VERIFIED
         ),
         Index("ix_story_merged_ids", "merged_ids", postgresql_using="gin"),
+        Index("ix_story_location", "location_name", "verified_at"),
         Index("ix_story_expiry", "status", "last_seen"),
     )
     __mapper_args__ = {"exclude_properties": ["search_vector"]}

@@ -17,7 +17,10 @@ def is_story_visible(now: datetime) -> ColumnElement[bool]:
     """Match the stories of the feed and the map: verified, and not expired at `now`."""
     # A bound parameter would keep a prepared statement from using the partial indexes.
     status = literal(StoryStatus.VERIFIED.value, literal_execute=True)
-    return (col(Story.status) == status) & (col(Story.last_seen) > now - STORY_LIFETIME)
+    # Nearly every verified story is recent. Given the bare column, the planner would multiply the
+    # two selectivities, expect a few rows, and sort every verified story for each page.
+    age = now - col(Story.last_seen)
+    return (col(Story.status) == status) & (age < literal(STORY_LIFETIME))
 
 
 def is_story_corroborated() -> ColumnElement[bool]:

@@ -1,13 +1,17 @@
 """Reads of the aircraft that are currently seen."""
 
+import asyncio
 from datetime import datetime, timedelta
+from typing import Any
 
 from sqlalchemy import ColumnElement
+from sqlalchemy.orm import defer
 from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from tripoint.geography.geometry import build_point
-from tripoint.layers.aircraft.bounding_box import WORLD, BoundingBox
+from tripoint.layers.aircraft.bounding_box import BoundingBox
 from tripoint.layers.aircraft.type_names import TYPE_NAMES
 from tripoint.layers.definitions import LayerId, build_feature_id
 from tripoint.layers.schemas import Aircraft, AircraftDetails, FeatureProperties, MapFeature
@@ -31,13 +35,20 @@ async def load_aircraft(
 ) -> list[Aircraft]:
     longitude = col(TrackedAircraft.lon)
     join_conditions = and_ if box.west <= box.east else or_
-    statement = select(TrackedAircraft).where(
-        is_aircraft_current(now),
+    statement = select_aircraft(now, includes_track=is_premium).where(
         col(TrackedAircraft.lat).between(box.south, box.north),
         join_conditions(longitude >= box.west, longitude <= box.east),
     )
-    rows = await session.exec(statement.order_by(col(TrackedAircraft.id)))
-    return [build_aircraft(row, is_premium=is_premium) for row in rows]
+    rows = (await session.exec(statement)).all()
+    return await asyncio.to_thread(
+        lambda: [build_aircraft(row, is_premium=is_premium) for row in rows]
+    )
+
+
+def select_aircraft(now: datetime, *, includes_track: bool) -> SelectOfScalar[TrackedAircraft]:
+    statement = select(TrackedAircraft).where(is_aircraft_current(now)).order_by(TrackedAircraft.id)
+    track_column: Any = TrackedAircraft.track
+    return statement if includes_track else statement.options(defer(track_column))
 
 
 def build_aircraft(row: TrackedAircraft, *, is_premium: bool) -> Aircraft:
@@ -53,7 +64,10 @@ def build_aircraft(row: TrackedAircraft, *, is_premium: bool) -> Aircraft:
     return aircraft
 
 
-async def list_aircraft_features(session: AsyncSession, now: datetime) -> list[MapFeature]:
+async def list_aircraft_features(
+    session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
+) -> list[MapFeature]:
+    rows = await session.exec(select_aircraft(now, includes_track=False).where(*conditions))
     return [
         MapFeature(
             geometry=build_point(aircraft.lon, aircraft.lat),
@@ -66,5 +80,5 @@ async def list_aircraft_features(session: AsyncSession, now: datetime) -> list[M
                 updated_at=aircraft.seen_at,
             ),
         )
-        for aircraft in await load_aircraft(session, WORLD, now, is_premium=False)
+        for aircraft in rows
     ]

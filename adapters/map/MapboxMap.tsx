@@ -67,6 +67,7 @@ function StyledMap({
 
   return (
     <MapView
+      key={hasStyleFailed ? 'blank' : 'hosted'}
       style={styles.map}
       {...(hasStyleFailed
         ? { styleJSON: buildBlankStyle(mapStyle) }

@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { MapViewProps } from '@/domain/map/mapView';
 
+let configuredToken: string | undefined;
+
 /** Returns whether a native map can be created. On Android, one without a token crashes the app. */
 export function useMapboxSetup(
   accessToken: string | undefined,
@@ -23,7 +25,10 @@ export function useMapboxSetup(
 
 async function configureMapbox(accessToken: string | undefined): Promise<void> {
   if (!accessToken) throw new Error('EXPO_PUBLIC_MAPBOX_TOKEN is not set');
+  if (accessToken === configuredToken) return;
   await setAccessToken(accessToken);
-  // On Android this call creates a native map, so it must follow the token.
+  // On Android this call creates a native map and never destroys it, so it follows the token
+  // and is not repeated for each view.
   setTelemetryEnabled(false);
+  configuredToken = accessToken;
 }

@@ -91,16 +91,17 @@ test('without a token, the map reports that it is unavailable and creates no nat
 test('nothing native is created until the token is set', async () => {
   jest.mocked(setAccessToken).mockReturnValueOnce(new Promise(() => {}));
 
-  await renderMap();
+  await renderMap({ accessToken: 'pk.pending' });
 
   expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
   expect(setTelemetryEnabled).not.toHaveBeenCalled();
 });
 
-test('telemetry is switched off', async () => {
-  await renderMap();
+test('telemetry is switched off once for all maps', async () => {
+  await renderMap({ accessToken: 'pk.shared' });
+  await renderMap({ accessToken: 'pk.shared' });
 
-  expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
+  expect(jest.mocked(setTelemetryEnabled).mock.calls).toEqual([[false]]);
 });
 
 test('the library accepts every layer of every source', async () => {

@@ -8,7 +8,7 @@ import type { InterfaceLanguage } from './i18n/languages';
 /** A Date, epoch milliseconds, or an ISO date-time from the API. */
 export type Instant = Date | number | string;
 
-export interface FormatSettings {
+interface FormatSettings {
   language: InterfaceLanguage;
   /** The device's region, which decides the order of day and month. */
   regionCode: string | null;

@@ -2,7 +2,7 @@ import type { MapStyle } from '@/lib/theme';
 
 import { createPersistedStore } from './persistedStore';
 
-export interface Preferences {
+interface Preferences {
   /** Also the colour scheme of the whole app. */
   mapStyle: MapStyle;
   /** A BCP-47 tag, or null to follow the device. */

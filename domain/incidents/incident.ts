@@ -15,7 +15,7 @@ export function getDisplayedStatus(incident: IncidentDetail, now: number): Displ
   return incident.status === 'active' && isOverdue ? 'unconfirmed' : incident.status;
 }
 
-export type MediaAccess = 'none' | 'locked' | 'unlocked';
+type MediaAccess = 'none' | 'locked' | 'unlocked';
 
 export function getMediaAccess(incident: IncidentDetail, isPremium: boolean): MediaAccess {
   if (incident.clipCount + incident.photoCount === 0) return 'none';

@@ -8,7 +8,7 @@ import type { Coordinate } from './mapView';
 /** Anything on the map that can be listed and selected. */
 export type MapItem = MapFeature | Aircraft;
 
-export interface ItemGroup {
+interface ItemGroup {
   kind: ItemKind;
   items: MapItem[];
 }

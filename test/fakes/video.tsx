@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Video } from '@/domain/services';
 
 /** Records calls like expo-video's player. A test reports the native side through `emitEvent`. */
-export class FakeVideoPlayer {
+class FakeVideoPlayer {
   status = 'idle';
   playing = false;
   muted = false;
@@ -46,10 +46,12 @@ export class FakeVideoPlayer {
 export function createFakeVideo() {
   const players: FakeVideoPlayer[] = [];
   const enterFullscreen = jest.fn(async () => {});
+  const exitFullscreen = jest.fn(async () => {});
   const startPictureInPicture = jest.fn(async () => {});
 
   class VideoView extends Component {
     enterFullscreen = enterFullscreen;
+    exitFullscreen = exitFullscreen;
     startPictureInPicture = startPictureInPicture;
 
     render() {
@@ -69,5 +71,11 @@ export function createFakeVideo() {
   }
 
   const video = { useVideoPlayer, VideoView, isPictureInPictureSupported: () => true };
-  return { ...(video as unknown as Video), players, enterFullscreen, startPictureInPicture };
+  return {
+    ...(video as unknown as Video),
+    players,
+    enterFullscreen,
+    exitFullscreen,
+    startPictureInPicture,
+  };
 }

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { URL } from 'node:url';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** Method and path, as in "GET /stories". */
   route: string;
   query: URLSearchParams;

@@ -419,6 +419,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'verified'"),
     )
     op.create_index(op.f("ix_story_verified_at"), "story", ["verified_at"], unique=False)
+    op.create_index(
+        "ix_story_verified_regions",
+        "story",
+        ["region_ids"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("status = 'verified'"),
+    )
     op.create_table(
         "traffic_camera",
         sa.Column("source_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -722,6 +730,12 @@ def downgrade() -> None:
     op.drop_table("user_account")
     op.drop_index(op.f("ix_traffic_camera_lat"), table_name="traffic_camera")
     op.drop_table("traffic_camera")
+    op.drop_index(
+        "ix_story_verified_regions",
+        table_name="story",
+        postgresql_using="gin",
+        postgresql_where=sa.text("status = 'verified'"),
+    )
     op.drop_index(op.f("ix_story_verified_at"), table_name="story")
     op.drop_index(
         "ix_story_top", table_name="story", postgresql_where=sa.text("status = 'verified'")

@@ -1,5 +1,6 @@
 import { ThemeProvider } from '@rneui/themed';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -19,7 +20,9 @@ import { usePreferences } from '@/state/preferences';
 
 export function App({ services }: { services: Services }): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(services.cacheStorage));
+  const [persistOptions] = useState(() =>
+    createPersistOptions(services.cacheStorage, Constants.expoConfig?.version),
+  );
   const isReady = useStartup(services);
   const mapStyle = usePreferences((preferences) => preferences.mapStyle);
 

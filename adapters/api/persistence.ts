@@ -5,7 +5,6 @@ import type {
   Persister,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
 import type { KeyValueStorage } from '@/domain/services';
 
@@ -15,7 +14,7 @@ export const QUERY_CACHE_KEY = 'queryCache';
 
 export function createPersistOptions(
   storage: KeyValueStorage,
-  appVersion = Constants.expoConfig?.version,
+  appVersion?: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
     persister: createPersister(storage),

@@ -2,6 +2,7 @@
 import concurrently from 'concurrently';
 import { spawnSync } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
+import { PassThrough } from 'node:stream';
 import { parseArgs } from 'node:util';
 
 import { DEVELOPMENT_PORTS as ports, LOOPBACK_HOST } from '../ports';
@@ -43,6 +44,12 @@ const env = {
 console.log(`Browser preview: http://localhost:${ports.preview}`);
 console.log(`Development build on a phone: http://${publicHost}:${ports.metro}`);
 
+// Ctrl-C reaches each server twice, from the terminal and from concurrently, and uvicorn answers
+// the second signal with a traceback.
+const outputStream = new PassThrough();
+outputStream.pipe(process.stdout);
+process.once('SIGINT', () => outputStream.unpipe().resume());
+
 const { result } = concurrently(
   [
     { name: 'fixtures', command: commands.fixtures },
@@ -55,6 +62,6 @@ const { result } = concurrently(
     },
     { name: 'preview', command: `expo start dev/browser ${hostFlag} --port ${ports.preview}`, env },
   ],
-  { killOthersOn: ['failure', 'success'], prefixColors: 'auto', padPrefix: true },
+  { outputStream, killOthersOn: ['failure', 'success'], prefixColors: 'auto', padPrefix: true },
 );
 result.catch(() => process.exit(1));

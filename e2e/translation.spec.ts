@@ -1,5 +1,6 @@
-import { FRENCH_PHRASES } from '@/dev/fakes/phraseBook';
+import { FRENCH_HEADLINES } from '@/dev/fakes/frenchHeadlines';
 
+import { setStartTime } from './support/clock';
 import { fetchStories, ingestNews } from './support/news';
 import { expect, test } from './support/test';
 
@@ -11,6 +12,7 @@ test('acceptance 6: in airplane mode, headlines are in French and no request is 
   backend,
   t,
 }) => {
+  await setStartTime(page, backend);
   await ingestNews(backend);
   const headlines = (await fetchStories(backend)).slice(0, 3).map((story) => story.headline);
   // Caches the stories in English, so that nothing is translated before the connection ends.
@@ -30,7 +32,7 @@ test('acceptance 6: in airplane mode, headlines are in French and no request is 
   await page.getByRole('button', { name: t('common:actions.back') }).click();
 
   for (const headline of headlines) {
-    await expect(page.getByText(FRENCH_PHRASES.get(headline)!)).toBeVisible();
+    await expect(page.getByText(FRENCH_HEADLINES.get(headline)!)).toBeVisible();
   }
   expect(requestedUrls).toEqual([]);
 });

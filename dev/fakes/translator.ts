@@ -8,7 +8,7 @@ import type {
   Translator,
 } from '@/domain/translator';
 
-import { FRENCH_PHRASES } from './phraseBook';
+import { translateToFrench } from './translateToFrench';
 
 const LANGUAGES = 'ar de en es fr hi id it ja ko nl pl pt ru th tr uk vi zh zh-Hant'.split(' ');
 
@@ -25,7 +25,7 @@ export interface FakeTranslator extends Translator {
   removeModels(): void;
 }
 
-/** Starts with French installed. Any text outside its phrase book is returned unchanged. */
+/** Starts with French installed. Any text that is not a fixture's is returned unchanged. */
 export function createFakeTranslator(): FakeTranslator {
   const store = createStore<FakeTranslatorState>(() => ({
     provider: 'apple',
@@ -66,7 +66,7 @@ export function createFakeTranslator(): FakeTranslator {
       if ((await getModelStatus(pair)) !== 'installed') {
         throw new Error(`Model is not installed: source=${pair.source}, target=${pair.target}`);
       }
-      return pair.target === 'fr' ? texts.map((text) => FRENCH_PHRASES.get(text) ?? text) : texts;
+      return pair.target === 'fr' ? texts.map(translateToFrench) : texts;
     },
     removeModels() {
       store.setState({ installedLanguages: ['en'] });

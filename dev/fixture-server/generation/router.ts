@@ -1,12 +1,14 @@
 import { Router } from 'express';
 
 import type { FixtureEnvironment } from '../environment';
-import { BRIEF_WRITERS } from './briefWriters';
+import { writeAnalysis } from './analysisWriter';
+import { writeBrief } from './briefWriter';
 import { writeSituationReport } from './reportWriter';
-import { restateFacts, type Writer } from './writer';
+import type { Writer } from './writer';
 
 const WRITERS: Record<string, Writer> = {
-  ...BRIEF_WRITERS,
+  analysis: writeAnalysis,
+  brief: writeBrief,
   situation_report: writeSituationReport,
 };
 
@@ -14,11 +16,11 @@ const WRITERS: Record<string, Writer> = {
 export function createGenerationRouter(environment: FixtureEnvironment): Router {
   return Router().post('/v1/chat/completions', (request, response) => {
     const { model, messages, response_format: responseFormat } = request.body;
-    const { name, schema } = responseFormat.json_schema;
+    const writeFields = WRITERS[responseFormat.json_schema.name]!;
     const facts = Object.entries<string>(JSON.parse(messages.at(-1).content)).map(
       ([number, text]) => ({ number: Number(number), text: text.replace(/\s+/g, ' ') }),
     );
-    const content = JSON.stringify((WRITERS[name] ?? restateFacts)(facts, schema.required));
+    const content = JSON.stringify(writeFields(facts));
     response.json({
       id: 'chatcmpl-fixture',
       object: 'chat.completion',

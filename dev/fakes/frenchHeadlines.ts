@@ -1,6 +1,6 @@
 import { listWordings } from '../fixture-server/news/wordings';
 
-/** French for the top fixture headlines and the Europe brief. `{a|b}` matches either word. */
+/** French for the top fixture headlines. `{a|b}` matches either alternative. */
 const FRENCH_BY_PATTERN = {
   'Odesa port reopens and grain exports resume after drone attack':
     'Le port d’Odessa rouvre et les exportations de céréales reprennent après une attaque de drones',
@@ -12,7 +12,7 @@ const FRENCH_BY_PATTERN = {
     'Les exportations de céréales reprennent à Odessa après la fermeture du port',
   '{Ships|Freighters|Convoys} leave Odesa under naval escort as grain exports resume':
     'Des cargos de céréales quittent Odessa sous escorte navale',
-  'Odesa resumes grain exports as {navy|military|air defence} guards port':
+  'Odesa grain exports resume {under air defence cover|as navy clears mines|as military guards port}':
     'Odessa reprend ses exportations de céréales sous protection militaire',
   'Strong earthquake in Aegean Sea shakes Greek {islands|island resorts}':
     'Un fort séisme en mer Égée secoue les îles grecques',
@@ -44,35 +44,44 @@ const FRENCH_BY_PATTERN = {
     'Le réseau électrique de Kharkiv endommagé par une frappe de missile',
   'US sanctions shipping network over illicit oil sales':
     'Washington sanctionne un réseau maritime pour ventes illicites de pétrole',
-  "Wage deal ends dockworkers' strike at Rotterdam port":
-    'Un accord salarial met fin à la grève des dockers de Rotterdam',
   'Strait of Hormuz tanker insurance premiums jump':
     'Les primes d’assurance des pétroliers bondissent dans le détroit d’Ormuz',
-  'Rebel offensive advances towards Goma outskirts':
-    'L’offensive rebelle progresse vers les abords de Goma',
-  'Khartoum bridge retaken by army after offensive':
-    'L’armée reprend un pont de Khartoum après une offensive',
-  'Assault near Kharkiv repelled by defending troops': 'Un assaut repoussé près de Kharkiv',
-  'Kyiv air defences repel overnight drone raid':
+  'Troops repel {armoured|ground} assault north of Kharkiv':
+    'L’armée repousse un assaut au nord de Kharkiv',
+  'Assault near Kharkiv repelled by {troops|defending troops}':
+    'Un assaut repoussé près de Kharkiv',
+  'Rebel offensive advances towards Goma {airport|outskirts}':
+    'L’offensive rebelle progresse vers Goma',
+  'Goma braces as rebel offensive {advances|gathers pace}':
+    'Goma se prépare face à l’avancée des rebelles',
+  'Army retakes {key|Nile} bridge in Khartoum fighting':
+    'L’armée reprend un pont lors de combats à Khartoum',
+  'Khartoum bridge retaken by army {units|after offensive}':
+    'Un pont de Khartoum repris par l’armée',
+  'Air defences down {40|dozens of} drones over Kyiv overnight':
+    'Des dizaines de drones abattus dans la nuit au-dessus de Kyiv',
+  'Kyiv air defences repel overnight drone {barrage|attack|raid}':
     'La défense aérienne de Kyiv repousse un raid nocturne de drones',
-  'Shadow fleet tankers face sanctions after Brussels meeting':
-    'Des pétroliers de la flotte fantôme sont sanctionnés après une réunion à Bruxelles',
-  'Finland places first spent nuclear fuel in underground repository':
-    'La Finlande enfouit son premier combustible nucléaire usé',
-  'Cyprus fines several law firms for sanctions evasion':
-    'Chypre condamne plusieurs cabinets d’avocats pour contournement des sanctions',
-  'The attacks put further strain on air defences and on the sites they protect':
-    'Les attaques éprouvent davantage la défense aérienne et les sites qu’elle protège',
-  'The sanctions raise costs for the shippers, insurers and banks involved':
-    'Les sanctions alourdissent les coûts des armateurs, assureurs et banques concernés',
-  'Officials have yet to publish a full assessment of the damage':
-    'Les autorités n’ont pas encore publié de bilan complet des dégâts',
-  'The next test is how strictly the sanctions are enforced':
-    'Reste à voir avec quelle rigueur les sanctions seront appliquées',
+  'Ministers in Brussels adopt sanctions on {shadow fleet|60 shadow fleet} tankers':
+    'À Bruxelles, les ministres sanctionnent la flotte fantôme',
+  'Shadow fleet tankers face sanctions after Brussels {vote|meeting}':
+    'Des pétroliers de la flotte fantôme sanctionnés à Bruxelles',
+  'German parties seal coalition agreement {after weeks of talks|in Berlin}':
+    'Les partis allemands concluent un accord de coalition',
+  "Coalition agreement sealed by Germany's {three|governing} parties":
+    'Accord de coalition conclu en Allemagne',
+  'Police investigate suspected sabotage of Baltic Sea {data|telecoms} cable':
+    'La police enquête sur le sabotage présumé d’un câble en mer Baltique',
+  'Baltic Sea cable damage investigated as {suspected|possible} sabotage':
+    'Câble endommagé en mer Baltique : la piste du sabotage',
+  'Rotterdam dockworkers end strike after {wage|overnight wage} deal':
+    'Les dockers de Rotterdam cessent la grève après un accord salarial',
+  "Wage deal ends dockworkers' strike {in Rotterdam|at Rotterdam port}":
+    'Un accord salarial met fin à la grève des dockers de Rotterdam',
   'Fire in a building': 'Incendie dans un bâtiment',
 };
 
-export const FRENCH_PHRASES = new Map(
+export const FRENCH_HEADLINES = new Map(
   Object.entries(FRENCH_BY_PATTERN).flatMap(([pattern, french]) =>
     listWordings([pattern]).map((english) => [english, french] as const),
   ),

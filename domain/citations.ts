@@ -1,11 +1,22 @@
-const CITATION_PATTERN = /\[(\d{1,4})\]/;
-const NO_BREAK_SPACE = '\u00A0';
+/** Adjacent [n] markers, with the space before them and the punctuation after them. */
+const CITATION_GROUP_PATTERN = /((?: ?\[\d{1,4}\])+[.,;:]?)/;
 
-/** Splits `text` into its words and the numbers of its [n] markers, in order. */
-export function splitCitations(text: string): (string | number)[] {
+export interface CitationGroup {
+  citationNumbers: number[];
+  punctuation: string;
+}
+
+/** Splits `text` into its prose and its groups of [n] markers, in order. */
+export function splitCitations(text: string): (string | CitationGroup)[] {
   return text
-    .replace(/ (?=\[\d)/g, NO_BREAK_SPACE)
-    .split(CITATION_PATTERN)
-    .map((segment, index) => (index % 2 === 1 ? Number(segment) : segment))
+    .split(CITATION_GROUP_PATTERN)
+    .map((segment, index) => (index % 2 === 1 ? parseCitationGroup(segment) : segment))
     .filter((segment) => segment !== '');
+}
+
+function parseCitationGroup(text: string): CitationGroup {
+  return {
+    citationNumbers: text.match(/\d+/g)?.map(Number) ?? [],
+    punctuation: text.slice(text.lastIndexOf(']') + 1),
+  };
 }

@@ -1,12 +1,11 @@
-import { makeStyles } from '@rneui/themed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { RegionId } from '@/adapters/api/generated';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
+import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { REGION_IDS, RegionGrid } from '@/components/regions/RegionGrid';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -18,8 +17,6 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme';
 
 export function RegionPickerScreen({ navigation }: RootScreenProps<'RegionPicker'>): ReactNode {
   const { t } = useTranslation(['briefs', 'common']);
-  const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
   const { follows, followRegions, unfollowRegion } = useFollows();
   const { requestPermission } = usePushPermission();
   const isPremium = useIsPremium();
@@ -55,14 +52,14 @@ export function RegionPickerScreen({ navigation }: RootScreenProps<'RegionPicker
           onToggle={toggleRegion}
         />
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom }]}>
+      <ScreenFooter hasDivider>
         <Button title={t('common:actions.done')} onPress={finishSelection} />
-      </View>
+      </ScreenFooter>
     </Screen>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   summary: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
@@ -72,10 +69,4 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   count: { flex: 1 },
   grid: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  footer: {
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-}));
+});

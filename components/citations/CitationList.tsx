@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme';
 
+import { type Citation, CitationLink } from './CitationLink';
 import { CitationMark } from './CitationMark';
-import type { Citation } from './InlineCitations';
 
 interface CitationListProps {
   citations: Citation[];
@@ -16,31 +14,31 @@ interface CitationListProps {
 
 /** Names what each number cites. Screen readers reach these, unlike the marks inside a text. */
 export function CitationList({ citations, style }: CitationListProps): ReactNode {
-  const { t } = useTranslation('briefs');
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={style}
-      contentContainerStyle={styles.content}
-    >
-      {citations.map(({ citationNumber, title, onPress }) => (
-        <Touchable
-          key={citationNumber}
-          role="link"
-          aria-label={t('citation', { number: citationNumber, title })}
-          onPress={onPress}
-          style={styles.citation}
-        >
-          <CitationMark citationNumber={citationNumber} />
-          <AppText variant="caption">{title}</AppText>
-        </Touchable>
+    <View style={[styles.list, style]}>
+      {citations.map((citation) => (
+        <CitationLink key={citation.citationNumber} citation={citation} style={styles.citation}>
+          <CitationMark citationNumber={citation.citationNumber} />
+          <AppText variant="caption" style={styles.title}>
+            {citation.title}
+          </AppText>
+        </CitationLink>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
-  citation: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  list: { flexDirection: 'row', flexWrap: 'wrap' },
+  citation: {
+    // Two columns where the titles fit. Two halves can exceed the row after rounding.
+    minWidth: '49%',
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingRight: SPACING.xs,
+  },
+  title: { flexShrink: 1 },
 });

@@ -8,7 +8,8 @@ import { AppText } from '@/components/ui/AppText';
 import { isWebUrl } from '@/domain/urls';
 import { FONTS, SPACING } from '@/lib/theme';
 
-import { type Citation, InlineCitations } from './InlineCitations';
+import type { Citation } from './CitationLink';
+import { InlineCitations } from './InlineCitations';
 
 /** Parses only the syntax that has a rule below. Anything else stays text. */
 const PARSER = MarkdownIt('zero').enable(['list', 'emphasis', 'escape', 'link', 'image']);

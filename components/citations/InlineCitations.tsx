@@ -1,21 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
-import { Touchable } from '@/components/ui/Touchable';
 import { splitCitations } from '@/domain/citations';
 
+import { type Citation, CitationLink } from './CitationLink';
 import { CitationMark } from './CitationMark';
 
-/** Extends the 18-point mark to a 44-point target. */
-const HIT_SLOP = 13;
-
-export interface Citation {
-  citationNumber: number;
-  /** The headline or outlet that is cited. */
-  title: string;
-  onPress: () => void;
-}
+/** Extends the mark to a 44-point target. */
+const HIT_SLOP = 15;
 
 interface InlineCitationsProps {
   text: string;
@@ -24,27 +16,48 @@ interface InlineCitationsProps {
 
 /** The children of a Text: `text` with each [n] as a tappable mark. An unknown n is omitted. */
 export function InlineCitations({ text, citations }: InlineCitationsProps): ReactNode {
-  const { t } = useTranslation('briefs');
   return splitCitations(text).map((segment, index) => {
     if (typeof segment === 'string') return segment;
-    const citation = citations.find(({ citationNumber }) => citationNumber === segment);
-    if (!citation) return null;
-    return (
-      <Touchable
-        key={index}
-        role="link"
-        aria-label={t('citation', { number: segment, title: citation.title })}
-        hitSlop={HIT_SLOP}
-        onPress={citation.onPress}
-        style={styles.citation}
-      >
-        <CitationMark citationNumber={segment} />
-      </Touchable>
+    const groupCitations = citations.filter(({ citationNumber }) =>
+      segment.citationNumbers.includes(citationNumber),
     );
+    return <MarkGroup key={index} citations={groupCitations} punctuation={segment.punctuation} />;
   });
 }
 
+interface MarkGroupProps {
+  citations: Citation[];
+  punctuation: string;
+}
+
+/** Stays on one line with the preceding word. No mark's target overlaps its neighbour. */
+function MarkGroup({ citations, punctuation }: MarkGroupProps): ReactNode {
+  if (citations.length === 0) return punctuation;
+  return (
+    <Text numberOfLines={1}>
+      &nbsp;
+      {citations.map((citation, index) => (
+        <CitationLink
+          key={citation.citationNumber}
+          citation={citation}
+          hitSlop={{
+            top: HIT_SLOP,
+            bottom: HIT_SLOP,
+            left: index === 0 ? HIT_SLOP : 0,
+            right: index === citations.length - 1 ? HIT_SLOP : 0,
+          }}
+        >
+          <View style={styles.mark}>
+            <CitationMark citationNumber={citation.citationNumber} />
+          </View>
+        </CitationLink>
+      ))}
+      {punctuation}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  // A view inside text stands on the baseline, so the mark overhangs its bottom edge.
-  citation: { marginHorizontal: 1, marginBottom: -4 },
+  // A view inside text is placed on the baseline without its own margins, so its child has them.
+  mark: { marginHorizontal: 1, marginBottom: -4 },
 });

@@ -4,8 +4,12 @@ import { StyleSheet } from 'react-native';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
+import { useIsScrolledPast } from '@/components/layout/useIsScrolledPast';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/lib/theme';
+
+/** The scroll offset past which the navigation bar shows the title instead. */
+const TITLE_BOTTOM = 36;
 
 interface SettingsPageProps {
   title: string;
@@ -15,10 +19,11 @@ interface SettingsPageProps {
 }
 
 export function SettingsPage({ title, children, footer }: SettingsPageProps): ReactNode {
+  const [isTitleHidden, handleScroll] = useIsScrolledPast(TITLE_BOTTOM);
   return (
     <Screen>
-      <NavigationBar />
-      <ScrollContent>
+      <NavigationBar title={isTitleHidden ? title : undefined} />
+      <ScrollContent scrollEventThrottle={16} onScroll={handleScroll}>
         <AppText role="heading" variant="pageTitle" style={styles.title}>
           {title}
         </AppText>

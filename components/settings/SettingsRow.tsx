@@ -15,7 +15,7 @@ interface SettingsRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'>
   value?: string;
   description?: string;
   color?: ColorName;
-  /** Replaces the chevron. */
+  /** Replaces the chevron. In a row without `onPress`, it can be a control of its own. */
   accessory?: ReactNode;
   isLoading?: boolean;
   /** Without it, the row is not a control. */
@@ -28,7 +28,8 @@ export function SettingsRow({
   value,
   description,
   color,
-  accessory = <Icon name="chevron-right" color="textSecondary" />,
+  onPress,
+  accessory = onPress && <Icon name="chevron-right" color="textSecondary" />,
   isLoading = false,
   ...props
 }: SettingsRowProps): ReactNode {
@@ -36,7 +37,7 @@ export function SettingsRow({
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={color ?? 'textSecondary'} />}
-      <View style={styles.text}>
+      <View accessible={!onPress} style={styles.text}>
         <View style={styles.titleLine}>
           <AppText color={color} style={styles.title}>
             {title}
@@ -49,20 +50,20 @@ export function SettingsRow({
           </AppText>
         )}
       </View>
+      {isLoading ? <ActivityIndicator color={colors.textSecondary} /> : accessory}
     </>
   );
 
-  if (!props.onPress) {
-    return (
-      <View accessible style={styles.row}>
-        {content}
-      </View>
-    );
-  }
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable aria-busy={isLoading} disabled={isLoading} style={styles.row} {...props}>
+    <Touchable
+      aria-busy={isLoading}
+      disabled={isLoading}
+      onPress={onPress}
+      style={styles.row}
+      {...props}
+    >
       {content}
-      {isLoading ? <ActivityIndicator color={colors.textSecondary} /> : accessory}
     </Touchable>
   );
 }

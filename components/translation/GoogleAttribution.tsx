@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { IconCaption } from '@/components/ui/IconCaption';
 import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/contexts/ServicesContext';
 import { PROVIDER_CREDITS } from '@/domain/translator';
-import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme';
+import { MIN_TOUCH_SIZE, TEXT_VARIANTS } from '@/lib/theme';
 
-const ICON_SIZE = 16;
+const HIT_SLOP = (MIN_TOUCH_SIZE - TEXT_VARIANTS.caption.lineHeight) / 2;
 
 /** ML Kit's terms require this wording, as a link, beside its translations. */
 export function GoogleAttribution({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
@@ -16,23 +15,15 @@ export function GoogleAttribution({ style }: { style?: StyleProp<ViewStyle> }): 
   return (
     <Touchable
       role="link"
-      hitSlop={(MIN_TOUCH_SIZE - ICON_SIZE) / 2}
+      hitSlop={HIT_SLOP}
       onPress={() => void system.openUrl(PROVIDER_CREDITS.google.url)}
       style={[styles.link, style]}
     >
-      <Icon name="google-translate" size={ICON_SIZE} color="textSecondary" />
-      <AppText variant="caption" color="textSecondary">
-        powered by Google Translate
-      </AppText>
+      <IconCaption icon="google-translate" text="powered by Google Translate" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  link: {
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-  },
+  link: { alignSelf: 'flex-start' },
 });

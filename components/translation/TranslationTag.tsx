@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { IconCaption } from '@/components/ui/IconCaption';
 import { Pill } from '@/components/ui/Pill';
 import { useServices } from '@/contexts/ServicesContext';
 import { useHeadline } from '@/hooks/translation/useHeadline';
 import { useFormatters } from '@/hooks/useFormatters';
-import { SPACING } from '@/lib/theme';
 
 /** Says that the headline `text` was translated from `language`, or that it could not be. */
 export function TranslationTag({ text, language }: { text: string; language: string }): ReactNode {
@@ -20,19 +17,9 @@ export function TranslationTag({ text, language }: { text: string; language: str
   if (status === 'untranslated') return <Pill label={t('untranslated')} />;
   if (status !== 'translated') return null;
   return (
-    <View style={styles.tag}>
-      <Icon
-        name={provider === 'google' ? 'google-translate' : 'translate'}
-        size={14}
-        color="textSecondary"
-      />
-      <AppText variant="caption" color="textSecondary">
-        {t('from', { language: formatLanguage(language) })}
-      </AppText>
-    </View>
+    <IconCaption
+      icon={provider === 'google' ? 'google-translate' : 'translate'}
+      text={t('from', { language: formatLanguage(language) })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  tag: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-});

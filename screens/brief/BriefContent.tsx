@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import type { BriefDetail, StorySummary } from '@/adapters/api/generated';
 import { BriefNotice } from '@/components/briefs/BriefNotice';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { ScrollContent } from '@/components/layout/ScrollContent';
+import { useIsScrolledPast } from '@/components/layout/useIsScrolledPast';
 import { StoryRow } from '@/components/news/StoryRow';
 import type { QueryStatus } from '@/components/states/QueryContent';
 import { StaleBanner } from '@/components/states/StaleBanner';
@@ -41,7 +42,7 @@ export function BriefContent({ brief, query }: BriefContentProps): ReactNode {
   const refreshControl = usePullToRefresh(query.refetch);
   const sectionTexts = BRIEF_SECTIONS.map((name) => brief[name]);
   const translation = useTranslatableTexts(sectionTexts, GENERATED_TEXT_LANGUAGE);
-  const [isTitleHidden, setIsTitleHidden] = useState(false);
+  const [isTitleHidden, handleScroll] = useIsScrolledPast(TITLE_BOTTOM);
   const isWritten = brief.status === 'written';
 
   const openStory = useCallback(
@@ -68,8 +69,8 @@ export function BriefContent({ brief, query }: BriefContentProps): ReactNode {
       />
       <ScrollContent
         refreshControl={refreshControl}
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) => setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_BOTTOM)}
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
       >
         <StaleBanner query={query} style={styles.banner} />
         <BriefHeader brief={brief} />

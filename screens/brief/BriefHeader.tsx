@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import type { BriefDetail } from '@/adapters/api/generated';
 import { Headline } from '@/components/translation/Headline';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { IconCaption } from '@/components/ui/IconCaption';
 import { MetaLine } from '@/components/ui/MetaLine';
 import { estimateReadingMinutes } from '@/domain/briefs';
 import { GENERATED_TEXT_LANGUAGE, ORIGIN_ICONS } from '@/domain/generatedText';
 import { useEditionDate } from '@/hooks/briefs/useEditionDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
-import type { IconName } from '@/lib/icons';
 import { SPACING } from '@/lib/theme';
 
 export function BriefHeader({ brief }: { brief: BriefDetail }): ReactNode {
@@ -38,24 +37,13 @@ export function BriefHeader({ brief }: { brief: BriefDetail }): ReactNode {
             language={GENERATED_TEXT_LANGUAGE}
             style={styles.summary}
           />
-          <Caption
+          <IconCaption
             icon={ORIGIN_ICONS[brief.origin]}
             text={t(`brief.origin.${brief.origin}`, { count: brief.storyCount })}
           />
         </>
       )}
-      <Caption icon="clock-outline" text={t('brief.cutoff', { time: cutoffTime })} />
-    </View>
-  );
-}
-
-function Caption({ icon, text }: { icon: IconName; text: string }): ReactNode {
-  return (
-    <View style={styles.caption}>
-      <Icon name={icon} size={15} color="textSecondary" />
-      <AppText variant="caption" color="textSecondary" style={styles.captionText}>
-        {text}
-      </AppText>
+      <IconCaption icon="clock-outline" text={t('brief.cutoff', { time: cutoffTime })} />
     </View>
   );
 }
@@ -63,6 +51,4 @@ function Caption({ icon, text }: { icon: IconName; text: string }): ReactNode {
 const styles = StyleSheet.create({
   header: { gap: SPACING.xs, paddingTop: SPACING.sm },
   summary: { marginBottom: SPACING.xs, fontSize: 17, lineHeight: 23 },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  captionText: { flex: 1 },
 });

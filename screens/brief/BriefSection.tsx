@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Citation } from '@/components/citations/CitationLink';
 import { CitedMarkdown } from '@/components/citations/CitedMarkdown';
-import type { Citation } from '@/components/citations/InlineCitations';
 import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import type { BriefSectionName } from '@/domain/briefs';

@@ -16,8 +16,8 @@ import { SPACING } from '@/lib/theme';
 import { DeliveryButton } from './DeliveryButton';
 import { DailyBriefRow, WeeklyDigestRow } from './EditionRows';
 
-/** With large text, the delivery button moves to its own line instead of narrowing the name. */
-const MIN_NAME_WIDTH = 90;
+/** In a narrower window the button moves below a long name, which would otherwise break mid-word. */
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 interface RegionCardProps {
   follow: Follow;
@@ -30,7 +30,8 @@ export function RegionCard({ follow, region, onEditDelivery }: RegionCardProps):
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const openPaywall = usePaywall();
-  const minWidth = MIN_NAME_WIDTH * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const flexWrap = width < MIN_SINGLE_ROW_WIDTH * fontScale ? 'wrap' : 'nowrap';
 
   function openBrief(brief: BriefPreview): void {
     const showBrief = (): void => navigation.navigate('Brief', { briefId: brief.id });
@@ -42,10 +43,12 @@ export function RegionCard({ follow, region, onEditDelivery }: RegionCardProps):
     <Card style={styles.card}>
       <View style={styles.header}>
         <RegionThumbnail regionId={follow.regionId} size={44} />
-        <AppText role="heading" variant="title" style={[styles.name, { minWidth }]}>
-          {t(`common:regions.${follow.regionId}`)}
-        </AppText>
-        <DeliveryButton follow={follow} onPress={onEditDelivery} />
+        <View style={[styles.titleRow, { flexWrap }]}>
+          <AppText role="heading" variant="title" style={styles.name}>
+            {t(`common:regions.${follow.regionId}`)}
+          </AppText>
+          <DeliveryButton follow={follow} onPress={onEditDelivery} />
+        </View>
       </View>
       <View style={styles.daily}>
         {region?.latestDaily ? (
@@ -61,7 +64,14 @@ export function RegionCard({ follow, region, onEditDelivery }: RegionCardProps):
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 2 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
-  name: { flex: 1, fontSize: 17, lineHeight: 21 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  titleRow: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  name: { flexShrink: 1, fontSize: 17, lineHeight: 21 },
   daily: { paddingVertical: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { RadioIndicator } from '@/components/settings/RadioIndicator';
 import { SettingsRow } from '@/components/settings/SettingsRow';
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { updatePreferences, usePreferences } from '@/state/preferences';
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { PageHeading } from '@/components/layout/PageHeading';
 import { Screen } from '@/components/layout/Screen';
 import { IconParagraph } from '@/components/settings/IconParagraph';
 import { Card } from '@/components/ui/Card';
@@ -13,7 +14,6 @@ import { setOnboardingStep } from '@/state/onboarding';
 import { LocationIllustration } from './LocationIllustration';
 import { StepFooter } from './StepFooter';
 import { StepHeader } from './StepHeader';
-import { StepHeading } from './StepHeading';
 import { useCompleteOnboarding } from './useCompleteOnboarding';
 
 export function LocationStep(): ReactNode {
@@ -31,7 +31,7 @@ export function LocationStep(): ReactNode {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
         <LocationIllustration />
         <View style={styles.content}>
-          <StepHeading title={t('location.title')} message={t('location.message')} />
+          <PageHeading title={t('location.title')} message={t('location.message')} />
           <Card style={styles.assurances}>
             <IconParagraph
               icon="shield-check-outline"
@@ -57,6 +57,6 @@ export function LocationStep(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'space-evenly' },
-  content: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   assurances: { gap: SPACING.md },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { PageHeading } from '@/components/layout/PageHeading';
 import { Screen } from '@/components/layout/Screen';
 import { RegionGrid } from '@/components/regions/RegionGrid';
 import { SPACING } from '@/lib/theme';
@@ -13,7 +14,6 @@ import {
 
 import { StepFooter } from './StepFooter';
 import { StepHeader } from './StepHeader';
-import { StepHeading } from './StepHeading';
 
 export function RegionsStep(): ReactNode {
   const { t } = useTranslation(['onboarding', 'common']);
@@ -23,10 +23,11 @@ export function RegionsStep(): ReactNode {
     <Screen>
       <StepHeader onBack={() => setOnboardingStep('welcome')} />
       <ScrollView contentContainerStyle={styles.content}>
-        <StepHeading title={t('regions.title')} message={t('regions.message')} />
+        <PageHeading title={t('regions.title')} message={t('regions.message')} />
         <RegionGrid selectedIds={regionIds} onToggle={toggleOnboardingRegion} />
       </ScrollView>
       <StepFooter
+        hasDivider
         title={count > 0 ? t('regions.follow', { count }) : t('common:actions.continue')}
         onPress={() => setOnboardingStep('location')}
       />
@@ -35,5 +36,5 @@ export function RegionsStep(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

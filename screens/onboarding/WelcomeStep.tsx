@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PageHeading } from '@/components/layout/PageHeading';
 import { Globe } from '@/components/outline/Globe';
 import { useLayoutSize } from '@/components/outline/useLayoutSize';
 import { LanguageRow } from '@/components/settings/LanguageRow';
@@ -13,7 +14,6 @@ import { SPACING } from '@/lib/theme';
 import { setOnboardingStep } from '@/state/onboarding';
 
 import { StepFooter } from './StepFooter';
-import { StepHeading } from './StepHeading';
 
 const MAX_GLOBE_WIDTH_RATIO = 1.28;
 
@@ -49,7 +49,7 @@ export function WelcomeStep(): ReactNode {
             <BrandMark size={26} />
             <AppText variant="title">Tripoint</AppText>
           </View>
-          <StepHeading title={t('welcome.title')} message={t('welcome.message')} />
+          <PageHeading title={t('welcome.title')} message={t('welcome.message')} />
           <RowGroup>
             <LanguageRow />
           </RowGroup>
@@ -66,6 +66,6 @@ export function WelcomeStep(): ReactNode {
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   globeArea: { flexGrow: 1, minHeight: 220, overflow: 'hidden' },
-  content: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.md },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

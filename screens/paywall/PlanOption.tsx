@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Plan, Product } from '@/domain/billing';
 import { playSelectionHaptic } from '@/lib/haptics';
@@ -42,11 +43,7 @@ export function PlanOption({
       onPress={selectPlan}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <Icon
-        name={isSelected ? 'check-circle' : 'circle-outline'}
-        color={isSelected ? 'accentText' : 'textSecondary'}
-        size={22}
-      />
+      <RadioIndicator isSelected={isSelected} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{t(`plans.${product.id}.title`)}</AppText>
         <AppText variant="caption" color="textSecondary">

@@ -17,8 +17,8 @@ import {
 import { useIsOnline } from '@/hooks/useConnectivity';
 import { markChannelWatched } from '@/state/lastWatched';
 
-import { useHasLasted } from './useHasLasted';
-import { useReconnection } from './useReconnection';
+import { useHasTimedOut } from './useHasTimedOut';
+import { useReconnectListener } from './useReconnectListener';
 
 export interface StreamOptions {
   channel: ChannelSummary;
@@ -40,13 +40,13 @@ export interface Stream {
 export function useStream({ channel, isMuted, onMutedChange, onReload }: StreamOptions): Stream {
   const { useVideoPlayer } = useServices().video;
   // The source has no headers: the session token must never reach a broadcaster.
-  const player = useVideoPlayer({ uri: channel.streamUrl, contentType: 'hls' });
+  const player = useVideoPlayer({ uri: channel.streamUrl, contentType: 'hls' }, configureAudio);
   const isFocused = useIsFocused();
   const state = usePlaybackState(player);
-  const isStalled = useHasLasted(state === 'buffering', STALL_TIMEOUT_MS);
+  const isStalled = useHasTimedOut(state === 'buffering', STALL_TIMEOUT_MS);
   const interruption = getInterruption(state, { isOnline: useIsOnline(), isStalled });
   const isLive = player.isLive && !isRecording(channel);
-  const isBehindLiveEdge = useHasLasted(isLive && state === 'paused', MAX_LIVE_PAUSE_MS);
+  const isBehindLiveEdge = useHasTimedOut(isLive && state === 'paused', MAX_LIVE_PAUSE_MS);
 
   useEffect(() => setMuted(player, isMuted), [player, isMuted]);
   // The system's full-screen controls have their own mute button.
@@ -65,7 +65,7 @@ export function useStream({ channel, isMuted, onMutedChange, onReload }: StreamO
     if (state === 'playing') markChannelWatched(channel.id);
   }, [state, channel.id]);
 
-  useReconnection(() => {
+  useReconnectListener(() => {
     if (interruption === 'offline') onReload();
   });
 
@@ -89,6 +89,11 @@ function usePlaybackState(player: VideoPlayer): PlaybackState {
   });
 
   return getPlaybackState({ status, isPlaying, hasEnded });
+}
+
+/** By default, iOS stops the audio of other apps even for a muted stream. */
+function configureAudio(player: VideoPlayer): void {
+  player.audioMixingMode = 'auto';
 }
 
 function setMuted(player: VideoPlayer, isMuted: boolean): void {

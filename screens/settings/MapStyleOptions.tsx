@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LocatorMap } from '@/components/outline/LocatorMap';
-import { RadioIndicator } from '@/components/settings/RadioIndicator';
 import { AppText } from '@/components/ui/AppText';
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { Touchable } from '@/components/ui/Touchable';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { type MapStyle, RADII, SPACING, THEMES } from '@/lib/theme';

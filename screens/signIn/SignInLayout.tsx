@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { NavigationBar } from '@/components/layout/NavigationBar';
+import { PageHeading } from '@/components/layout/PageHeading';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
-import { AppText } from '@/components/ui/AppText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import type { IconName } from '@/lib/icons';
@@ -26,12 +26,7 @@ export function SignInLayout({ icon, title, message, children }: SignInLayoutPro
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <ScrollContent contentContainerStyle={styles.content}>
           {isTallWindow && <IconBadge icon={icon} size={56} />}
-          <View style={styles.heading}>
-            <AppText role="heading" variant="pageTitle">
-              {title}
-            </AppText>
-            <AppText color="textSecondary">{message}</AppText>
-          </View>
+          <PageHeading title={title} message={message} />
           {children}
         </ScrollContent>
       </KeyboardAvoidingView>
@@ -42,5 +37,4 @@ export function SignInLayout({ icon, title, message, children }: SignInLayoutPro
 const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { gap: SPACING.lg, paddingTop: SPACING.md },
-  heading: { gap: SPACING.sm, marginBottom: SPACING.sm },
 });

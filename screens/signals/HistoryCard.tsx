@@ -50,14 +50,14 @@ export function HistoryCard({ allSeries, defaultHour }: HistoryCardProps): React
           </AppText>
           <View style={styles.legend}>
             {series.usualRange && <View style={styles.swatch} />}
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" style={styles.legendText}>
               {series.usualRange
                 ? t('chart.usualRange', series.usualRange)
                 : t('chart.noUsualRange')}
             </AppText>
           </View>
         </View>
-        <LevelChart series={series} spokenTitle={`${title}. ${hourText}`} />
+        <LevelChart series={series} accessibleName={`${title}. ${hourText}`} />
       </View>
       <HourStepper label={hourText} isDisabled={hours.length < 2} onStep={stepHour} />
     </Card>
@@ -75,6 +75,7 @@ const useStyles = makeStyles(({ colors }) => ({
     marginBottom: SPACING.xs,
   },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legendText: { flexShrink: 1 },
   swatch: {
     width: 16,
     height: 10,

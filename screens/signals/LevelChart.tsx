@@ -17,20 +17,20 @@ import { SPACING } from '@/lib/theme';
 
 import { ChartPlot } from './ChartPlot';
 import { CHART_HEIGHT, createChartScale } from './chartScale';
-import { useSpokenSummary } from './useSpokenSummary';
+import { useChartDescription } from './useChartDescription';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface LevelChartProps {
   series: HourSeries;
-  spokenTitle: string;
+  accessibleName: string;
 }
 
 /** A touch selects the nearest day. A screen reader steps through the days as on a slider. */
-export function LevelChart({ series, spokenTitle }: LevelChartProps): ReactNode {
+export function LevelChart({ series, accessibleName }: LevelChartProps): ReactNode {
   const { t } = useTranslation('signals');
   const { formatLongDate } = useFormatters();
-  const summary = useSpokenSummary(series);
+  const description = useChartDescription(series);
   const [size, handleLayout] = useLayoutSize();
   const lastIndex = series.points.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(lastIndex);
@@ -65,7 +65,7 @@ export function LevelChart({ series, spokenTitle }: LevelChartProps): ReactNode 
       <View
         accessible
         accessibilityRole="adjustable"
-        aria-label={`${spokenTitle}. ${summary}`}
+        aria-label={`${accessibleName}. ${description}`}
         aria-valuetext={`${dateText}: ${levelText}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { StoryDetail } from '@/adapters/api/generated';
+import type { Citation } from '@/components/citations/CitationLink';
 import { CitationList } from '@/components/citations/CitationList';
 import { CitedMarkdown } from '@/components/citations/CitedMarkdown';
-import type { Citation } from '@/components/citations/InlineCitations';
 import { LockedCard } from '@/components/states/LockedCard';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { TranslateButton } from '@/components/translation/TranslateButton';
@@ -104,5 +104,5 @@ const useStyles = makeStyles(({ colors }) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flexGrow: 1, flexShrink: 1 },
   origin: { marginVertical: SPACING.md },
-  citations: { marginHorizontal: -SPACING.lg, borderTopWidth: 1, borderColor: colors.border },
+  citations: { paddingVertical: SPACING.xs, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -35,7 +35,7 @@ test('does not show the reading of an old response as current', async () => {
   await renderSignals(buildSignalReport({}, subHours(new Date(), 5.5)));
 
   expect(screen.queryByLabelText(/72 of 100/)).toBeNull();
-  expect(screen.getByText('The last one was 72, 5 h ago.')).toBeOnTheScreen();
+  expect(screen.getByText('The last one, 5 h ago, was 72.')).toBeOnTheScreen();
 });
 
 test('explains that there are no readings', async () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/components/ui/Icon';
+import { Icon } from './Icon';
 
 export function RadioIndicator({ isSelected }: { isSelected: boolean }): ReactNode {
   if (isSelected) return <Icon name="check-circle" size={22} color="accentText" />;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { HourSeries } from '@/adapters/api/generated';
 
 /** Returns what the chart shows, in sentences for a screen reader. */
-export function useSpokenSummary({ points, usualRange }: HourSeries): string {
+export function useChartDescription({ points, usualRange }: HourSeries): string {
   const { t } = useTranslation('signals');
   const levels = points.flatMap(({ level }) => level ?? []);
   const gapCount = points.length - levels.length;

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/lib/theme';
 
-export function StepHeading({ title, message }: { title: string; message: string }): ReactNode {
+/** The title of a step in a flow, with the sentence that explains it. */
+export function PageHeading({ title, message }: { title: string; message: ReactNode }): ReactNode {
   return (
     <View style={styles.heading}>
       <AppText role="heading" variant="pageTitle">
@@ -16,5 +17,5 @@ export function StepHeading({ title, message }: { title: string; message: string
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.sm, marginBottom: 20 },
+  heading: { gap: SPACING.sm, marginBottom: SPACING.sm },
 });

@@ -29,7 +29,9 @@ from tripoint.layers.values import MAX_TEXT_LENGTH
 from tripoint.news.search import build_keyword_condition
 from tripoint.news.tables import Story
 
-STORY_LAYERS: dict[LayerId, Callable[[AsyncSession, datetime], Awaitable[list[StoryFeature]]]] = {
+STORY_LAYERS: dict[
+    LayerId, Callable[[AsyncSession, datetime], Awaitable[Iterable[StoryFeature]]]
+] = {
     LayerId.VERIFIED_NEWS: list_news_pins,
     LayerId.INTELLIGENCE_HOTSPOTS: list_hotspots,
     LayerId.CHOKEPOINTS: list_chokepoints,
@@ -39,21 +41,15 @@ STORY_LAYERS: dict[LayerId, Callable[[AsyncSession, datetime], Awaitable[list[St
 async def list_layer_features(
     session: AsyncSession, layer_id: LayerId, now: datetime
 ) -> Iterable[MapFeature]:
-    """The features of a stored layer are built while the result is iterated."""
+    """The features of a large layer are built while the result is iterated, without `session`."""
     if layer_id in STORY_LAYERS:
-        return [item.feature for item in await STORY_LAYERS[layer_id](session, now)]
+        return (item.feature for item in await STORY_LAYERS[layer_id](session, now))
     if layer_id is LayerId.US_INCIDENTS:
         return await list_incident_features(session, now)
     if layer_id is LayerId.MILITARY_AIRCRAFT:
         return await list_aircraft_features(session, now)
     rows = await load_feature_summaries(session, col(StoredFeature.layer_id) == layer_id, now)
     return build_map_features(rows)
-
-
-def serialize_collection(features: Iterable[MapFeature]) -> bytes:
-    """Return the JSON of a MapFeatureCollection, with only one feature's model in memory."""
-    items = b",".join(feature.model_dump_json().encode() for feature in features)
-    return b'{"type":"FeatureCollection","features":[%b]}' % items
 
 
 async def find_feature_detail(
@@ -85,6 +81,7 @@ async def find_stored_feature_detail(
 async def find_story_feature_detail(
     session: AsyncSession, layer_id: LayerId, feature_id: str, now: datetime
 ) -> FeatureDetail | None:
+    candidates: Iterable[StoryFeature]
     if layer_id is LayerId.VERIFIED_NEWS:
         candidates = await list_news_pins(session, now, col(Story.id) == parse_uuid_key(feature_id))
     elif layer_id is LayerId.CHOKEPOINTS:
@@ -106,6 +103,7 @@ async def find_summary_detail(
     session: AsyncSession, layer_id: LayerId, feature_id: str, now: datetime
 ) -> FeatureDetail | None:
     """Return an incident or aircraft, whose details are served by its own route."""
+    candidates: Iterable[MapFeature]
     if layer_id is LayerId.US_INCIDENTS:
         has_id = col(Incident.id) == parse_uuid_key(feature_id)
         candidates = await list_incident_features(session, now, has_id)

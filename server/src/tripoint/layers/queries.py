@@ -4,7 +4,8 @@ from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime
 from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement
+from pydantic_core import from_json
+from sqlalchemy import ColumnElement, Text, cast
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -26,11 +27,16 @@ class FeatureSummary(NamedTuple):
     layer_id: LayerId
     title: str
     severity: Severity
-    geometry: dict[str, Any]
     longitude: float
     latitude: float
     started_at: datetime
     updated_at: datetime
+    geometry_json: str
+
+    @property
+    def geometry(self) -> dict[str, Any]:
+        """Parsed on use, since the text takes a fraction of the memory."""
+        return dict(from_json(self.geometry_json))
 
 
 def is_feature_current(now: datetime) -> ColumnElement[bool]:
@@ -51,8 +57,10 @@ async def load_feature_rows(
 async def load_feature_summaries(
     session: AsyncSession, condition: ColumnElement[bool], now: datetime
 ) -> list[FeatureSummary]:
+    columns = [getattr(StoredFeature, name) for name in FeatureSummary._fields[:-1]]
+    columns.append(cast(StoredFeature.geometry, Text))
     statement = (
-        select(*(getattr(StoredFeature, name) for name in FeatureSummary._fields))
+        select(*columns)
         .where(condition, is_feature_current(now))
         .order_by(col(StoredFeature.id), col(StoredFeature.source_id))
     )

@@ -12,10 +12,10 @@ from tripoint.errors import NotFoundError, PremiumRequiredError
 from tripoint.layers.aircraft.bounding_box import WORLD, parse_bounding_box
 from tripoint.layers.aircraft.queries import load_aircraft
 from tripoint.layers.definitions import FREE_LAYER_IDS, LayerId, find_layer_id, get_layer_topic
-from tripoint.layers.features import find_feature_detail, list_layer_features, serialize_collection
+from tripoint.layers.features import find_feature_detail, list_layer_features
 from tripoint.layers.overview import load_layer_list
 from tripoint.layers.schemas import AircraftList, FeatureDetail, LayerList, MapFeatureCollection
-from tripoint.live.responses import serve_cached_response
+from tripoint.live.responses import serialize_models, serve_cached_response
 from tripoint.news.visibility import STORIES_TOPIC
 from tripoint.schemas import StorableText
 
@@ -65,7 +65,8 @@ async def list_features(
         now = context.services.clock.now()
         async with context.begin_transaction() as session:
             groups = [await list_layer_features(session, layer_id, now) for layer_id in layer_ids]
-        return await asyncio.to_thread(serialize_collection, chain.from_iterable(groups))
+        features = await asyncio.to_thread(serialize_models, chain.from_iterable(groups))
+        return b'{"type":"FeatureCollection","features":%b}' % features
 
     topics = [get_layer_topic(layer_id) for layer_id in layer_ids]
     key = ("features", *layer_ids)
@@ -109,11 +110,11 @@ async def list_aircraft(
 ) -> Response:
     box = WORLD if bbox is None else parse_bounding_box(bbox)
 
-    async def build_list() -> AircraftList:
+    async def build_list() -> bytes:
         now = context.services.clock.now()
         async with context.begin_transaction() as session:
             items = await load_aircraft(session, box, now, is_premium=viewer.is_premium)
-        return AircraftList(items=items)
+        return b'{"items":%b}' % await asyncio.to_thread(serialize_models, items)
 
     return await serve_cached_response(
         request,

@@ -1,11 +1,12 @@
 """The `verified_news` and `intelligence_hotspots` layers, computed from verified stories."""
 
-import asyncio
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import Any
 
 from sqlalchemy import ColumnElement
+from sqlalchemy.orm import defer
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -30,6 +31,9 @@ BASELINE_DAY_COUNT = 7
 MIN_HOTSPOT_STORY_COUNT = 2
 EXCESS_STORY_SCALE = SeverityScale(medium=2, high=4, critical=8)
 
+LONG_COLUMNS: list[Any] = [Story.search_text, Story.analysis, Story.analysis_source_ids]
+"""A summary uses none of these."""
+
 
 @dataclass(frozen=True)
 class StoryFeature:
@@ -43,14 +47,21 @@ class StoryFeature:
 async def list_visible_stories(
     session: AsyncSession, now: datetime, *conditions: ColumnElement[bool], limit: int | None = None
 ) -> list[StorySummary]:
+    return list(await iterate_visible_stories(session, now, *conditions, limit=limit))
+
+
+async def iterate_visible_stories(
+    session: AsyncSession, now: datetime, *conditions: ColumnElement[bool], limit: int | None = None
+) -> Iterator[StorySummary]:
     statement = (
         select(Story)
+        .options(*map(defer, LONG_COLUMNS))
         .where(is_story_visible(now), *conditions)
         .order_by(col(Story.rank_score).desc(), col(Story.id).desc())
         .limit(limit)
     )
     stories = (await session.exec(statement)).all()
-    return await asyncio.to_thread(lambda: [build_story_summary(story, now) for story in stories])
+    return (build_story_summary(story, now) for story in stories)
 
 
 def is_story_located() -> ColumnElement[bool]:
@@ -64,11 +75,9 @@ async def count_news_pins(session: AsyncSession, now: datetime) -> int:
 
 async def list_news_pins(
     session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
-) -> list[StoryFeature]:
-    stories = await list_visible_stories(session, now, is_story_located(), *conditions)
-    return await asyncio.to_thread(
-        lambda: [build_news_pin(story, story.location) for story in stories if story.location]
-    )
+) -> Iterator[StoryFeature]:
+    stories = await iterate_visible_stories(session, now, is_story_located(), *conditions)
+    return (build_news_pin(story, story.location) for story in stories if story.location)
 
 
 def build_news_pin(story: StorySummary, location: StoryLocation) -> StoryFeature:
@@ -101,7 +110,7 @@ async def list_hotspots(
         col(Story.verified_at) > now - HOTSPOT_WINDOW,
         *conditions,
     )
-    groups = group_items(stories, lambda story: story.location and story.location.name)
+    groups = group_items(stories, lambda story: story.location.name if story.location else None)
     groups = {
         name: group for name, group in groups.items() if len(group) >= MIN_HOTSPOT_STORY_COUNT
     }

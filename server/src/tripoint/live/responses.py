@@ -3,7 +3,7 @@
 import asyncio
 import gzip
 import hashlib
-from collections.abc import Awaitable, Callable, Collection, Hashable
+from collections.abc import Awaitable, Callable, Collection, Hashable, Iterable
 from dataclasses import dataclass
 from datetime import timedelta
 from http import HTTPStatus
@@ -30,6 +30,14 @@ class CompressedBody:
 
     def __sizeof__(self) -> int:
         return len(self.content)
+
+
+def serialize_models(models: Iterable[BaseModel]) -> bytes:
+    """Return a JSON array. Given a generator, only one model is in memory at a time."""
+    items = bytearray()
+    for model in models:
+        items += (b"," if items else b"") + model.model_dump_json().encode()
+    return b"".join([b"[", items, b"]"])
 
 
 def compress_body(body: BaseModel | bytes) -> CompressedBody:

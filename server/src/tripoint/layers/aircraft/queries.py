@@ -1,6 +1,6 @@
 """Reads of the aircraft that are currently seen."""
 
-import asyncio
+from collections.abc import Iterator
 from datetime import datetime, timedelta
 from typing import Any
 
@@ -32,7 +32,7 @@ async def count_aircraft(session: AsyncSession, now: datetime) -> int:
 
 async def load_aircraft(
     session: AsyncSession, box: BoundingBox, now: datetime, *, is_premium: bool
-) -> list[Aircraft]:
+) -> Iterator[Aircraft]:
     longitude = col(TrackedAircraft.lon)
     join_conditions = and_ if box.west <= box.east else or_
     statement = select_aircraft(now, includes_track=is_premium).where(
@@ -40,9 +40,7 @@ async def load_aircraft(
         join_conditions(longitude >= box.west, longitude <= box.east),
     )
     rows = (await session.exec(statement)).all()
-    return await asyncio.to_thread(
-        lambda: [build_aircraft(row, is_premium=is_premium) for row in rows]
-    )
+    return (build_aircraft(row, is_premium=is_premium) for row in rows)
 
 
 def select_aircraft(now: datetime, *, includes_track: bool) -> SelectOfScalar[TrackedAircraft]:
@@ -66,9 +64,9 @@ def build_aircraft(row: TrackedAircraft, *, is_premium: bool) -> Aircraft:
 
 async def list_aircraft_features(
     session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
-) -> list[MapFeature]:
+) -> Iterator[MapFeature]:
     rows = await session.exec(select_aircraft(now, includes_track=False).where(*conditions))
-    return [
+    return (
         MapFeature(
             geometry=build_point(aircraft.lon, aircraft.lat),
             properties=FeatureProperties(
@@ -80,5 +78,5 @@ async def list_aircraft_features(
                 updated_at=aircraft.seen_at,
             ),
         )
-        for aircraft in rows
-    ]
+        for aircraft in rows.all()
+    )

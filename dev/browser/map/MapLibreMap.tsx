@@ -17,7 +17,7 @@ declare global {
 
 /** The browser preview's stand-in for Mapbox. It needs no token and no network. */
 export function MapLibreMap(props: MapViewProps): ReactNode {
-  const { mapStyle, sources, camera, bottomInset } = props;
+  const { mapStyle, language, sources, camera, bottomInset } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [initialProps] = useState(props);
   const [map, setMap] = useState<MapLibre>();
@@ -63,7 +63,7 @@ export function MapLibreMap(props: MapViewProps): ReactNode {
   return (
     <View style={styles.container}>
       <div ref={containerRef} style={{ position: 'absolute', inset: 0 }} />
-      {map && <Basemap map={map} mapStyle={mapStyle} />}
+      {map && <Basemap map={map} mapStyle={mapStyle} language={language} />}
       {map && sources.map((source) => <Source key={source.id} map={map} source={source} />)}
       <AppText color="textSecondary" style={[styles.attribution, { bottom: bottomInset }]}>
         Natural Earth · GeoNames
@@ -72,10 +72,14 @@ export function MapLibreMap(props: MapViewProps): ReactNode {
   );
 }
 
-function Basemap({ map, mapStyle }: { map: MapLibre } & Pick<MapViewProps, 'mapStyle'>): null {
+function Basemap({
+  map,
+  mapStyle,
+  language,
+}: { map: MapLibre } & Pick<MapViewProps, 'mapStyle' | 'language'>): null {
   useEffect(() => {
-    buildBasemapLayers(PALETTES[mapStyle]).forEach((layer) => setLayer(map, layer));
-  }, [map, mapStyle]);
+    buildBasemapLayers(PALETTES[mapStyle], language).forEach((layer) => setLayer(map, layer));
+  }, [map, mapStyle, language]);
   return null;
 }
 

@@ -14,7 +14,7 @@ export const BASEMAP_SOURCES: StyleSpecification['sources'] = {
 export const GRID_IMAGE_ID = 'grid';
 const GRID_CELL_SIZE = 32;
 
-export function buildBasemapLayers(colors: Palette): LayerSpecification[] {
+export function buildBasemapLayers(colors: Palette, language: string): LayerSpecification[] {
   const outlines = { source: 'basemap-outlines' };
   const labelPaint = {
     'text-color': colors.textSecondary,
@@ -96,15 +96,18 @@ export function buildBasemapLayers(colors: Palette): LayerSpecification[] {
       maxzoom: 8,
       filter: matchVisibleLabels('countryLabel'),
       layout: {
-        'text-field': ['get', 'name'],
+        'text-field': ['get', language],
         'text-font': [FONTS.medium],
-        'text-size': ['interpolate', ['linear'], ['zoom'], 1, 8.5, 5, 11.5],
+        'text-size': ['interpolate', ['linear'], ['zoom'], 1, 8, 3, 9.5, 5, 11.5],
         'text-transform': 'uppercase',
-        'text-letter-spacing': 0.12,
+        'text-letter-spacing': 0.1,
         'text-max-width': 7,
-        'text-padding': 2,
-        'text-variable-anchor': ['center', 'bottom', 'top'],
-        'text-radial-offset': 1.9,
+        'text-padding': ['interpolate', ['linear'], ['zoom'], 1, 8, 2, 1],
+        // A country-level news pin lies on the label's position, so the label moves around it.
+        // prettier-ignore
+        'text-variable-anchor-offset': [
+          'center', [0, 0], 'top', [0, 1.8], 'bottom', [0, -1.8], 'right', [0.5, 0], 'left', [-0.5, 0],
+        ],
         'symbol-sort-key': ['get', 'minZoom'],
       },
       paint: labelPaint,

@@ -85,7 +85,7 @@ export function setSource(map: MapLibre, { id, data, layers, cluster }: MapSourc
   layers.forEach((layer) => setLayer(map, { ...replaceFont(layer), source: id }));
 }
 
-/** Adds `layer`, or repaints it in its current position. */
+/** Adds `layer`, or restyles it in its current position. */
 export function setLayer(map: MapLibre, layer: LayerSpecification): void {
   if (!map.getLayer(layer.id)) {
     map.addLayer(layer);
@@ -93,6 +93,9 @@ export function setLayer(map: MapLibre, layer: LayerSpecification): void {
   }
   for (const [name, value] of Object.entries(layer.paint ?? {})) {
     map.setPaintProperty(layer.id, name as Parameters<MapLibre['setPaintProperty']>[1], value);
+  }
+  for (const [name, value] of Object.entries(layer.layout ?? {})) {
+    map.setLayoutProperty(layer.id, name as Parameters<MapLibre['setLayoutProperty']>[1], value);
   }
 }
 

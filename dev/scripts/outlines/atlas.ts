@@ -1,9 +1,9 @@
 import aliases from 'cldr-core/supplemental/aliases.json';
 import codeMappings from 'cldr-core/supplemental/codeMappings.json';
 import { geoContains } from 'd3-geo';
-import type { MultiPolygon, Polygon } from 'geojson';
+import type { MultiLineString, MultiPolygon, Polygon } from 'geojson';
 import { readFileSync } from 'node:fs';
-import { feature, merge } from 'topojson-client';
+import { feature, merge, mesh } from 'topojson-client';
 import type {
   GeometryCollection,
   Polygon as TopologyPolygon,
@@ -36,7 +36,7 @@ const COUNTRY_CODES_BY_NUMBER = new Map(
     .flatMap(([code, mapping]) => ('_numeric' in mapping ? [[mapping._numeric, code]] : [])),
 );
 
-export function readAtlas(resolution: '50m' | '110m'): Atlas {
+export function readAtlas(resolution: '10m' | '50m' | '110m'): Atlas {
   return JSON.parse(readFileSync(`node_modules/world-atlas/countries-${resolution}.json`, 'utf8'));
 }
 
@@ -54,6 +54,16 @@ export function listCountryParts(atlas: Atlas): CountryPart[] {
       return { countryCode: isCrimea ? 'UA' : countryCode, topologyPolygon, polygon };
     });
   });
+}
+
+/** Returns the edges between parts that belong to different countries. */
+export function buildBorders(atlas: Atlas, parts: CountryPart[]): MultiLineString {
+  const geometries = parts.map((part) => ({ ...part.topologyPolygon, id: part.countryCode ?? '' }));
+  return mesh(
+    atlas,
+    { type: 'GeometryCollection', geometries },
+    (first, second) => first.id !== second.id,
+  );
 }
 
 /** Joins the parts that match `isIncluded` and removes the borders between them. */

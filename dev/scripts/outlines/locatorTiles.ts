@@ -1,14 +1,13 @@
 import { decode, encode } from '@googlemaps/polyline-codec';
 import { geoArea, geoBounds, geoEquirectangular } from 'd3-geo';
 import { polygonArea } from 'd3-polygon';
-import type { Geometry, MultiLineString } from 'geojson';
-import { mesh } from 'topojson-client';
+import type { Geometry } from 'geojson';
 import { presimplify, simplify } from 'topojson-simplify';
 
 import type { LocatorTile, LocatorTileSet } from '@/components/outline/locatorGeometry';
 import { type Point, projectGeometry } from '@/components/outline/projectGeometry';
 
-import { type Atlas, type CountryPart, listCountryParts, readAtlas } from './atlas';
+import { buildBorders, type CountryPart, listCountryParts, readAtlas } from './atlas';
 
 /** In square degrees: less than half a square point at the locator's closest zoom. */
 const MIN_DETAIL_AREA = 0.0008;
@@ -54,15 +53,6 @@ function intersectsTile(bounds: [Point, Point], west: number, south: number): bo
   if (minLatitude > south + TILE_SIZE || maxLatitude < south) return false;
   const crossesAntimeridian = minLongitude > maxLongitude;
   return crossesAntimeridian || (minLongitude <= west + TILE_SIZE && maxLongitude >= west);
-}
-
-function buildBorders(atlas: Atlas, parts: CountryPart[]): MultiLineString {
-  const geometries = parts.map((part) => ({ ...part.topologyPolygon, id: part.countryCode ?? '' }));
-  return mesh(
-    atlas,
-    { type: 'GeometryCollection', geometries },
-    (first, second) => first.id !== second.id,
-  );
 }
 
 /** A negative area marks a hole, which another country fills, or a sliver reversed by rounding. */

@@ -11,14 +11,13 @@ import { UnavailableIncident } from './incident/UnavailableIncident';
 export function IncidentScreen({ route }: RootScreenProps<'Incident'>): ReactNode {
   const { incidentId } = route.params;
   const query = useIncident(incidentId);
-  const isRemoved = isMissingResource(query.error);
 
   // An incident that the agency has withdrawn must not be shown from the cache.
-  if (query.data && !isRemoved) {
+  if (query.data && !isMissingResource(query.error)) {
     return <IncidentContent key={incidentId} incident={query.data} query={query} />;
   }
   if (query.isError || query.isPaused) {
-    return <UnavailableIncident query={query} isRemoved={isRemoved} />;
+    return <UnavailableIncident query={query} />;
   }
   return <IncidentSkeleton />;
 }

@@ -18,17 +18,12 @@ export function StoryScreen({ route }: RootScreenProps<'Story'>): ReactNode {
   const query = useStory(storyId);
   const isPremium = useIsPremium();
   const usage = useUsage();
-  const isNotFound = isMissingResource(query.error);
   // A story that the server has withdrawn must not be shown from the cache.
-  const story = isNotFound ? undefined : query.data;
+  const story = isMissingResource(query.error) ? undefined : query.data;
 
   if (!story) {
     const hasFailed = query.isError || query.isPaused;
-    return hasFailed ? (
-      <UnavailableStory query={query} isNotFound={isNotFound} />
-    ) : (
-      <StorySkeleton />
-    );
+    return hasFailed ? <UnavailableStory query={query} /> : <StorySkeleton />;
   }
   if (!isPremium && !canOpenStory(usage, story)) return <LockedStory story={story} />;
   return <OpenedStory key={storyId} story={story} query={query} />;

@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { RADII, SPACING } from '@/lib/theme';
 
 import { NAVIGATION_BAR_HEIGHT, NavigationBar } from './NavigationBar';
 import { ScrollContent } from './ScrollContent';
+import { useIsScrolledPast } from './useIsScrolledPast';
 
 /** The part of the header between the status bar and the sheet. */
 const VISIBLE_HEADER_HEIGHT = 172;
@@ -16,9 +17,9 @@ export const SHEET_OVERLAP = RADII.sheet;
 
 interface MapHeaderLayoutProps extends Pick<ScrollViewProps, 'refreshControl'> {
   /** Fills the area behind the status bar and the top of the sheet. */
-  header: ReactNode;
+  header?: ReactNode;
   /** Shown in the navigation bar once the header has scrolled away. */
-  title: string;
+  title?: string;
   actions?: ReactNode;
   children: ReactNode;
 }
@@ -33,7 +34,9 @@ export function MapHeaderLayout({
 }: MapHeaderLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isCollapsed, handleScroll] = useIsScrolledPast(
+    VISIBLE_HEADER_HEIGHT - NAVIGATION_BAR_HEIGHT,
+  );
   return (
     <View style={styles.screen}>
       <View style={[styles.bar, { paddingTop: insets.top }, isCollapsed && styles.collapsedBar]}>
@@ -42,11 +45,7 @@ export function MapHeaderLayout({
       <ScrollContent
         refreshControl={refreshControl}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) =>
-          setIsCollapsed(
-            nativeEvent.contentOffset.y > VISIBLE_HEADER_HEIGHT - NAVIGATION_BAR_HEIGHT,
-          )
-        }
+        onScroll={handleScroll}
         contentContainerStyle={styles.content}
       >
         <View
@@ -63,7 +62,11 @@ export function MapHeaderLayout({
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  collapsedBar: { backgroundColor: colors.background },
+  collapsedBar: {
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
   content: { paddingHorizontal: 0 },
   header: { overflow: 'hidden', backgroundColor: colors.water },
   sheet: {

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
+import { AutoFocusView } from '@/components/ui/AutoFocusView';
 import { IconButton } from '@/components/ui/IconButton';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { SPACING } from '@/lib/theme';
@@ -75,7 +76,7 @@ export function ModalSheet({
         }}
       >
         <View style={styles.header}>
-          <View style={styles.titles}>
+          <AutoFocusView style={styles.titles}>
             <AppText role="heading" variant="detailTitle">
               {title}
             </AppText>
@@ -84,7 +85,7 @@ export function ModalSheet({
                 {subtitle}
               </AppText>
             )}
-          </View>
+          </AutoFocusView>
           <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
         </View>
         {children}

@@ -1,24 +1,19 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconBadge } from '@/components/ui/IconBadge';
-import { buildCollection, buildPoint } from '@/domain/map/geometry';
-import type { Camera, MapFailure, MapSource } from '@/domain/map/mapView';
+import { Icon } from '@/components/ui/Icon';
+import type { Camera } from '@/domain/map/mapView';
 import { useColors } from '@/hooks/useColors';
-import { getGlyphImageId, type GlyphName } from '@/lib/map/glyphs';
-import { buildHaloLayers, buildRingLayers } from '@/lib/map/markerLayers';
-import type { ColorName } from '@/lib/theme';
+import type { Appearance } from '@/lib/map/appearance';
+import { applyOpacity, RADII } from '@/lib/theme';
 
 import { MapCanvas } from './MapCanvas';
 
 const STREET_ZOOM = 14;
-const MARKER_RADIUS = 17;
 
-interface MiniMapProps {
+interface MiniMapProps extends Appearance {
   latitude: number;
   longitude: number;
-  icon: GlyphName;
-  color: ColorName;
   /** The height of whatever overlaps the bottom of the map. */
   bottomInset: number;
 }
@@ -31,43 +26,42 @@ export function MiniMap({
   color,
   bottomInset,
 }: MiniMapProps): ReactNode {
-  const colors = useColors();
-  const [failure, setFailure] = useState<MapFailure>();
   const camera = useMemo<Camera>(
     () => ({ center: [longitude, latitude], zoom: STREET_ZOOM, transitionMs: 0 }),
     [latitude, longitude],
   );
-  const sources = useMemo<MapSource[]>(
-    () => [
-      {
-        id: 'marker',
-        data: buildCollection([
-          buildPoint(camera.center, { glyph: getGlyphImageId(icon), color: colors[color] }),
-        ]),
-        layers: [...buildHaloLayers('marker'), ...buildRingLayers('marker', colors, MARKER_RADIUS)],
-      },
-    ],
-    [camera, icon, color, colors],
-  );
-
-  if (failure === 'unavailable') {
-    return (
-      <View style={styles.placeholder}>
-        <IconBadge icon={icon} color={color} size={64} />
-      </View>
-    );
-  }
   return (
-    <MapCanvas
-      sources={sources}
-      camera={camera}
-      isInteractive={false}
-      bottomInset={bottomInset}
-      onFailure={setFailure}
-    />
+    <View style={styles.container}>
+      <MapCanvas sources={[]} camera={camera} isInteractive={false} bottomInset={bottomInset} />
+      <Marker icon={icon} color={color} />
+    </View>
+  );
+}
+
+/** A view rather than a style layer, so that it shows while the map is loading or unavailable. */
+function Marker({ icon, color }: Appearance): ReactNode {
+  const colors = useColors();
+  const haloStyle = [styles.halo, { backgroundColor: applyOpacity(colors[color]) }];
+  return (
+    <View style={haloStyle}>
+      <View style={haloStyle}>
+        <View style={[styles.ring, { borderColor: colors[color], backgroundColor: colors.sheet }]}>
+          <Icon name={icon} color={color} />
+        </View>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  halo: { padding: 10, borderRadius: RADII.pill },
+  ring: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: RADII.pill,
+  },
 });

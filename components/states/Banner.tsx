@@ -8,6 +8,9 @@ import { useColors } from '@/hooks/useColors';
 import type { IconName } from '@/lib/icons';
 import { applyOpacity, type ColorName, RADII, SPACING } from '@/lib/theme';
 
+/** The action moves below the text rather than leave it narrower than this. */
+const MIN_TEXT_WIDTH = '55%';
+
 export interface BannerProps {
   icon: IconName;
   color?: ColorName;
@@ -31,13 +34,15 @@ export function Banner({
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors.background }, style]}>
       <View style={[styles.content, { backgroundColor: applyOpacity(colors[color]) }]}>
         <Icon name={icon} color={color} />
-        <View accessible style={styles.text}>
-          <AppText variant="label">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {message}
-          </AppText>
+        <View style={styles.body}>
+          <View accessible style={styles.text}>
+            <AppText variant="label">{title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {message}
+            </AppText>
+          </View>
+          {action && <Button variant="plain" {...action} />}
         </View>
-        {action && <Button variant="plain" {...action} style={styles.action} />}
       </View>
     </View>
   );
@@ -52,6 +57,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
   },
-  text: { flex: 1, paddingVertical: SPACING.xs },
-  action: { maxWidth: '38%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: SPACING.xs },
 });

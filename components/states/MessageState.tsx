@@ -7,7 +7,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import type { IconName } from '@/lib/icons';
 import { type ColorName, SPACING } from '@/lib/theme';
 
-interface MessageStateProps {
+export interface MessageStateProps {
   icon: IconName;
   color?: ColorName;
   title: string;

@@ -1,6 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DimensionValue, type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  type DimensionValue,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,6 +15,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useColors } from '@/hooks/useColors';
+import { RADII, SPACING } from '@/lib/theme';
 
 const PULSE_DURATION_MS = 800;
 
@@ -53,3 +60,22 @@ export function SkeletonBlock({
   const backgroundColor = useColors().border;
   return <View style={{ width, height, borderRadius: radius, backgroundColor }} />;
 }
+
+interface SkeletonRowProps extends SkeletonProps {
+  iconSize?: number;
+}
+
+/** A round icon beside the lines in `children`. */
+export function SkeletonRow({ iconSize = 36, style, children }: SkeletonRowProps): ReactNode {
+  return (
+    <View style={[styles.row, style]}>
+      <SkeletonBlock width={iconSize} height={iconSize} radius={RADII.pill} />
+      <View style={styles.lines}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: 14 },
+  lines: { flex: 1, gap: SPACING.sm },
+});

@@ -6,23 +6,25 @@ import { SPACING } from '@/lib/theme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface Stat {
   value: string;
   label: string;
 }
 
-/** Up to three figures side by side. */
+/** Up to three figures side by side, or stacked when the text is large. */
 export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
   const styles = useStyles();
+  const isStacked = useHasLargeText();
   return (
-    <Card style={styles.row}>
+    <Card style={[styles.card, isStacked ? styles.stack : styles.row]}>
       {stats.map(({ value, label }, index) => (
         <View
           key={label}
           accessible
           aria-label={`${label}: ${value}`}
-          style={[styles.stat, index > 0 && styles.dividedStat]}
+          style={isStacked ? styles.line : [styles.column, index > 0 && styles.dividedColumn]}
         >
           <AppText variant="title" align="center">
             {value}
@@ -37,7 +39,16 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 10 },
-  stat: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs },
-  dividedStat: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  card: { paddingHorizontal: 0, paddingVertical: 10 },
+  row: { flexDirection: 'row' },
+  stack: { gap: SPACING.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  column: { flex: 1, paddingHorizontal: SPACING.xs },
+  dividedColumn: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -15,6 +15,7 @@ const ICON_LAYOUT: SymbolLayerSpecification['layout'] = {
   'icon-image': getGlyphImageId('airplane'),
   'icon-size': ['interpolate', ['linear'], ['zoom'], 1, 0.55, 3, 0.85, 6, 1.05],
   'icon-rotate': ['-', ['get', 'headingDeg'], GLYPH_HEADING_DEG],
+  'icon-padding': 0,
 };
 
 /** Leaves out an aircraft that would overlap another, or a symbol drawn above it. */
@@ -60,7 +61,7 @@ export function buildTrackLayers(): StyleLayer[] {
       type: 'line',
       minzoom: TRACK_MIN_ZOOM,
       layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': FEATURE_COLOR, 'line-width': 1.75, 'line-opacity': 0.4 },
+      paint: { 'line-color': FEATURE_COLOR, 'line-width': 1.75, 'line-opacity': 0.5 },
     },
   ];
 }

@@ -48,7 +48,7 @@ export function buildClusterLayers(
       id: `${id}-cluster-back`,
       type: 'circle',
       filter: IS_CLUSTER,
-      paint: { ...discPaint, 'circle-stroke-color': edgeColor, 'circle-translate': [3, -3] },
+      paint: { ...discPaint, 'circle-stroke-color': edgeColor, 'circle-translate': [3.5, -3.5] },
     },
     {
       id: `${id}-cluster`,

@@ -7,6 +7,7 @@ type Missing = null | undefined;
 export type DetailField = { label: keyof typeof messages.fields } & (
   | { quantity: number | Missing; unit?: keyof typeof messages.units }
   | { text: string | Missing }
+  | { countries: string[] }
   | { time: string | Missing }
   | { term: keyof typeof messages.terms | Missing }
 );
@@ -57,13 +58,13 @@ export function listFeatureFields(details: NonNullable<FeatureDetail['details']>
         { label: 'peakWind', quantity: details.peakWindSpeedKmh, unit: 'kilometersPerHour' },
         { label: 'peopleAffected', quantity: details.affectedPopulation },
         { label: 'alertLevel', term: details.alertLevel },
-        { label: 'countries', text: details.countries?.join(', ') },
+        buildCountryField(...(details.countries ?? [])),
       ];
     case 'volcano':
     case 'flood':
       return [
         { label: 'alertLevel', term: details.alertLevel },
-        { label: 'countries', text: details.countries.join(', ') },
+        buildCountryField(...details.countries),
       ];
     case 'weather_alert':
       return [
@@ -74,14 +75,14 @@ export function listFeatureFields(details: NonNullable<FeatureDetail['details']>
     case 'military_base':
       return [
         { label: 'type', term: details.baseType },
-        { label: 'country', text: details.country },
+        buildCountryField(details.country),
         { label: 'operator', text: details.operator },
       ];
     case 'nuclear_site':
       return [
         { label: 'capacity', quantity: details.capacityMw, unit: 'megawatts' },
         { label: 'status', term: details.status },
-        { label: 'country', text: details.country },
+        buildCountryField(details.country),
         { label: 'operator', text: details.operator },
       ];
     case 'cable':
@@ -110,4 +111,9 @@ export function listFeatureFields(details: NonNullable<FeatureDetail['details']>
         { label: 'malware', text: details.malwareFamilies?.join(', ') },
       ];
   }
+}
+
+function buildCountryField(...names: (string | Missing)[]): DetailField {
+  const countries = names.filter((name) => typeof name === 'string');
+  return { label: countries.length > 1 ? 'countries' : 'country', countries };
 }

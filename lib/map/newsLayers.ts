@@ -8,17 +8,11 @@ import { LABEL_FONT, scaleByZoom } from './markerLayers';
 const IS_STORY: ExpressionSpecification = ['has', 'sourceCount'];
 const IS_APPROXIMATE: ExpressionSpecification = ['has', 'isApproximate'];
 const SOURCE_COUNT: ExpressionSpecification = ['get', 'sourceCount'];
-const PIN_RADIUS: ExpressionSpecification = [
-  'interpolate',
-  ['linear'],
-  SOURCE_COUNT,
-  3,
-  12.5,
-  14,
-  17,
-];
 
-/** A violet pin with the source count. An approximate one has a wider halo and no white edge. */
+/** The largest pin is narrower than a cluster's stack, so that it never hides one entirely. */
+const PIN_RADIUS = interpolateSourceCount(10.5, 15);
+
+/** A violet pin that grows with its source count. An approximate one has no white edge. */
 export function buildNewsPinLayers(id: string, colors: Palette): StyleLayer[] {
   return [
     {
@@ -26,10 +20,9 @@ export function buildNewsPinLayers(id: string, colors: Palette): StyleLayer[] {
       type: 'circle',
       filter: IS_STORY,
       paint: {
-        'circle-radius': scaleByZoom(['+', PIN_RADIUS, ['case', IS_APPROXIMATE, 12, 7]]),
+        'circle-radius': scaleByZoom(interpolateSourceCount(14, 24)),
         'circle-color': colors.accentFill,
-        'circle-opacity': ['case', IS_APPROXIMATE, 0.45, 0.22],
-        'circle-blur': ['case', IS_APPROXIMATE, 0.6, 0],
+        'circle-opacity': 0.22,
       },
     },
     {
@@ -40,7 +33,7 @@ export function buildNewsPinLayers(id: string, colors: Palette): StyleLayer[] {
         'circle-radius': scaleByZoom(PIN_RADIUS),
         'circle-color': colors.accentFill,
         'circle-stroke-color': colors.onFill,
-        'circle-stroke-width': ['case', IS_APPROXIMATE, 0, 1.75],
+        'circle-stroke-width': ['case', IS_APPROXIMATE, 0, 1.5],
       },
     },
     {
@@ -50,11 +43,15 @@ export function buildNewsPinLayers(id: string, colors: Palette): StyleLayer[] {
       layout: {
         'text-field': ['to-string', SOURCE_COUNT],
         'text-font': LABEL_FONT,
-        'text-size': scaleByZoom(13.5),
+        'text-size': scaleByZoom(interpolateSourceCount(12, 14)),
         'text-allow-overlap': true,
         'text-padding': 6,
       },
       paint: { 'text-color': colors.onFill },
     },
   ];
+}
+
+function interpolateSourceCount(minValue: number, maxValue: number): ExpressionSpecification {
+  return ['interpolate', ['linear'], SOURCE_COUNT, 3, minValue, 12, maxValue];
 }

@@ -36,7 +36,7 @@ export interface SourceDefinition<Item> extends Omit<MapSource, 'data' | 'layers
   buildLayers: (colors: Palette) => StyleLayer[];
 }
 
-export type LabeledAircraft = Aircraft & { altitudeLabel: string };
+type LabeledAircraft = Aircraft & { altitudeLabel: string };
 
 /**
  * At `world` scale, stories and events share one set of clusters, so that none overlap.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NavigationBar } from '@/components/layout/NavigationBar';
+import { ShareButton } from '@/components/layout/ShareButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/contexts/ServicesContext';
@@ -10,7 +11,7 @@ import { SPACING } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
 
 export function BrowserBar({ title, url }: { title: string; url: string }): ReactNode {
-  const { t } = useTranslation(['news', 'common']);
+  const { t } = useTranslation('news');
   const { system } = useServices();
 
   function openOutside(): void {
@@ -30,11 +31,7 @@ export function BrowserBar({ title, url }: { title: string; url: string }): Reac
           </AppText>
         </View>
         <IconButton icon="open-in-new" label={t('browser.openOutside')} onPress={openOutside} />
-        <IconButton
-          icon="share-variant-outline"
-          label={t('common:actions.share')}
-          onPress={() => void system.shareText(url)}
-        />
+        <ShareButton message={url} />
       </View>
     </NavigationBar>
   );

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IncidentDetail } from '@/adapters/api/generated';
 import { MapHeaderLayout, SHEET_OVERLAP } from '@/components/layout/MapHeaderLayout';
@@ -30,7 +31,7 @@ interface IncidentContentProps {
 export function IncidentContent({ incident, query }: IncidentContentProps): ReactNode {
   const { t } = useTranslation('incident');
   const title = useHeadline(incident.title, INCIDENT_LANGUAGE).text;
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = usePullToRefresh(query.refetch, useSafeAreaInsets().top);
   return (
     <MapHeaderLayout
       title={title}

@@ -7,7 +7,7 @@ import { RADII, SPACING } from '@/lib/theme';
 
 export function IncidentSkeleton(): ReactNode {
   return (
-    <MapHeaderLayout header={null} title="">
+    <MapHeaderLayout>
       <Skeleton style={styles.skeleton}>
         <SkeletonBlock width="65%" height={20} radius={RADII.pill} />
         <SkeletonBlock width="80%" height={26} />

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { ModalSheet } from '@/components/layout/ModalSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { Touchable } from '@/components/ui/Touchable';
 import { TIME_RANGES_HOURS, type TimeRangeHours } from '@/domain/map/features';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -55,7 +56,7 @@ export function TimeRangeControl(): ReactNode {
               style={styles.option}
             >
               <AppText variant="headline">{t(`timeRange.options.${hours}`)}</AppText>
-              {hours === selectedHours && <Icon name="check" color="accentText" />}
+              <RadioIndicator isSelected={hours === selectedHours} />
             </Touchable>
           ))}
         </View>

@@ -27,7 +27,7 @@ export function PhotoViewer({ photos, initialPhotoId, onRetry }: PhotoViewerProp
   const navigation = useNavigation();
   const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom;
-  const pager = useRef<GalleryRefType>(null);
+  const pagerRef = useRef<GalleryRefType>(null);
   const [photoId, setPhotoId] = useState<string | undefined>(initialPhotoId);
   const [hasFailedById, setHasFailedById] = useState<Record<string, boolean>>({});
   const index = photos.findIndex(({ id }) => id === photoId);
@@ -60,7 +60,7 @@ export function PhotoViewer({ photos, initialPhotoId, onRetry }: PhotoViewerProp
       <PhotoPager
         // The pager tracks an index, which a live update that adds or removes a photo would shift.
         key={photos.map(({ id }) => id).join()}
-        ref={pager}
+        ref={pagerRef}
         photos={photos}
         initialIndex={index}
         onIndexChange={(newIndex) => setPhotoId(photos[newIndex]?.id)}
@@ -83,7 +83,7 @@ export function PhotoViewer({ photos, initialPhotoId, onRetry }: PhotoViewerProp
         <ThumbnailRow
           photos={photos}
           selectedIndex={index}
-          onSelect={(newIndex) => pager.current?.setIndex(newIndex)}
+          onSelect={(newIndex) => pagerRef.current?.setIndex(newIndex)}
         />
       )}
     </View>

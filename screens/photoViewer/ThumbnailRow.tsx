@@ -2,6 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ScenePhotoDetail } from '@/adapters/api/generated';
 import { PhotoImage } from '@/components/incidents/PhotoImage';
@@ -20,16 +21,17 @@ interface ThumbnailRowProps {
 export function ThumbnailRow({ photos, selectedIndex, onSelect }: ThumbnailRowProps): ReactNode {
   const { t } = useTranslation('incident');
   const styles = useStyles();
-  const scrollView = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
 
   useEffect(() => {
     const firstIndex = Math.max(0, selectedIndex - PRECEDING_THUMBNAIL_COUNT);
-    scrollView.current?.scrollTo({ x: firstIndex * (THUMBNAIL_SIZE + SPACING.sm) });
-  }, [selectedIndex]);
+    scrollViewRef.current?.scrollTo({ x: firstIndex * (THUMBNAIL_SIZE + SPACING.sm), animated });
+  }, [selectedIndex, animated]);
 
   return (
     <ScrollView
-      ref={scrollView}
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.row}

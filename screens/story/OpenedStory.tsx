@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { StoryDetail } from '@/adapters/api/generated';
 import { Banner } from '@/components/states/Banner';
@@ -28,7 +29,7 @@ interface OpenedStoryProps {
 export function OpenedStory({ story, query }: OpenedStoryProps): ReactNode {
   const { t } = useTranslation('news');
   const { formatShortDate } = useFormatters();
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = usePullToRefresh(query.refetch, useSafeAreaInsets().top);
   const isPremium = useIsPremium();
 
   // `story` is no dependency, so a refetch after midnight does not count on the new day.

@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { StoryDetail, StoryLocation } from '@/adapters/api/generated';
 import { MapHeaderLayout, SHEET_OVERLAP } from '@/components/layout/MapHeaderLayout';
+import { ShareButton } from '@/components/layout/ShareButton';
 import { LocatorMap } from '@/components/outline/LocatorMap';
 import { IconButton } from '@/components/ui/IconButton';
-import { useServices } from '@/contexts/ServicesContext';
 import { useHeadline } from '@/hooks/translation/useHeadline';
 import type { MapFocus } from '@/lib/routes';
 import { MIN_TOUCH_SIZE } from '@/lib/theme';
@@ -41,23 +41,18 @@ export function StoryLayout({ story, isLocked = false, ...props }: StoryLayoutPr
 }
 
 function StoryActions({ story, headline }: { story: StoryDetail; headline: string }): ReactNode {
-  const { t } = useTranslation(['news', 'common']);
+  const { t } = useTranslation('news');
   const navigation = useNavigation();
-  const { system } = useServices();
   const mapLocation = story.status === 'verified' && story.location;
+  const shareLines = [
+    headline,
+    t('story.shareNote', { value: story.sourceCount }),
+    story.sources[0]?.url,
+  ];
 
   function showOnMap({ latitude, longitude }: StoryLocation): void {
     const params: MapFocus = { storyId: story.id, latitude, longitude };
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Map', params }));
-  }
-
-  function shareStory(): void {
-    const lines = [
-      headline,
-      t('story.shareNote', { value: story.sourceCount }),
-      story.sources[0]?.url,
-    ];
-    void system.shareText(lines.join('\n'));
   }
 
   return (
@@ -69,11 +64,7 @@ function StoryActions({ story, headline }: { story: StoryDetail; headline: strin
           onPress={() => showOnMap(mapLocation)}
         />
       )}
-      <IconButton
-        icon="share-variant-outline"
-        label={t('common:actions.share')}
-        onPress={shareStory}
-      />
+      <ShareButton message={shareLines.join('\n')} />
     </>
   );
 }

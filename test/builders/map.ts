@@ -101,3 +101,16 @@ export function buildAircraft(overrides: Partial<Aircraft> = {}): Aircraft {
     ...overrides,
   };
 }
+
+export function buildPremiumAircraft(overrides: Partial<Aircraft['details']> = {}): Aircraft {
+  return buildAircraft({
+    details: {
+      type: 'C17',
+      typeName: null,
+      registration: null,
+      speedKt: 450,
+      track: [],
+      ...overrides,
+    },
+  });
+}

@@ -4,14 +4,11 @@ import { recordOpenedStory, recordViewedCategory, useUsageStore } from '@/state/
 import { buildStoryDetail } from '@/test/builders/stories';
 import { api } from '@/test/support/apiServer';
 import { acceptPurchases, lapsePremium } from '@/test/support/premium';
+import { pressButton } from '@/test/support/pressButton';
 import { renderApp } from '@/test/support/renderApp';
 import { exhaustStoryQuota, serveStories } from '@/test/support/stories';
 
 const story = buildStoryDetail();
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function pressChip(name: string) {
   fireEvent.press(await screen.findByRole('radio', { name }));

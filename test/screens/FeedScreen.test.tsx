@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 
 import { QUERY_CACHE_KEY } from '@/adapters/api/persistence';
 import { StoryPreview } from '@/components/news/StoryPreview';
+import { updatePreferences } from '@/state/preferences';
 import { buildStoryDetail, buildStoryList } from '@/test/builders/stories';
 import { api } from '@/test/support/apiServer';
 import { renderApp, setOnline } from '@/test/support/renderApp';
@@ -53,6 +54,15 @@ describe('content', () => {
     expect(getRow(budget.headline)).toHaveTextContent(
       /Politics · Odesa, Ukraine · \d+ min ago.*Seen in 7 sources/,
     );
+  });
+
+  test('a row names the country in the interface language', async () => {
+    updatePreferences({ language: 'es' });
+    serveStories(lead);
+
+    await renderApp({ path: 'feed' });
+
+    expect(await screen.findByText(/Odesa, Ucrania/)).toBeOnTheScreen();
   });
 
   test('the lead story shows the sources gained in the last hour', async () => {

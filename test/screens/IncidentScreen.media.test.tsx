@@ -107,7 +107,7 @@ describe('audio', () => {
   test('a screen reader seeks in steps of 5 s', () => {
     playFirstClip();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

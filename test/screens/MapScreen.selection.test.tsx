@@ -4,6 +4,7 @@ import {
   buildAircraft,
   buildFeature,
   buildFeatureDetail,
+  buildPremiumAircraft,
   buildStoryFeature,
   formatMinutesAgo,
 } from '@/test/builders/map';
@@ -78,6 +79,12 @@ test('a shared feature credits its source', async () => {
   expect(system.shareText).toHaveBeenCalledWith(
     'Earthquake · M 6.1 · Black Sea · Data: USGS (via Tripoint)',
   );
+});
+
+test('a selection moves the screen reader’s focus to its sheet', async () => {
+  const { system } = await selectQuake();
+
+  expect(system.focusElement).toHaveBeenCalledTimes(1);
 });
 
 test('closing a sheet returns to the list', async () => {
@@ -161,6 +168,17 @@ test('a linked story is shown although it is outside the time range', async () =
   expect(getMapProps().camera.center[0]).toBeCloseTo(30.7);
 });
 
+test('a linked story that failed to load can be retried', async () => {
+  serveMap();
+  await renderApp({ path: 'map?storyId=1&latitude=46.5&longitude=30.7' });
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  api.setResponse('GET /features/verified_news:1', buildFeatureDetail(buildStoryFeature('1')));
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByRole('button', { name: 'Open story' })).toBeOnTheScreen();
+});
+
 test('a link with a malformed position does not move the map', async () => {
   serveMap();
 
@@ -170,8 +188,7 @@ test('a link with a malformed position does not move the map', async () => {
 });
 
 test('Premium sees an aircraft’s registration', async () => {
-  const details = { type: 'C17', typeName: null, registration: '07-7180', speedKt: 450, track: [] };
-  serveMap({ aircraft: [buildAircraft({ details })] });
+  serveMap({ aircraft: [buildPremiumAircraft({ registration: '07-7180' })] });
   await renderApp({ isPremium: true });
 
   await pressSource('aircraft');

@@ -1,5 +1,7 @@
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { Coordinate } from '@/domain/map/mapView';
 import { FEATURE_SOURCES } from '@/lib/map/sources';
 import { PALETTES } from '@/lib/theme';
 import { useClock } from '@/state/clock';
@@ -8,20 +10,19 @@ import {
   buildAircraft,
   buildFeature,
   buildLayers,
+  buildPremiumAircraft,
   buildStoryFeature,
+  COORDINATE_IN_VIEW,
   formatMinutesAgo,
 } from '@/test/builders/map';
 import { DEVICE_COORDINATE } from '@/test/fakes/location';
 import { api } from '@/test/support/apiServer';
 import { getMapProps, listDrawnFeatures, serveMap, waitForDrawnFeatures } from '@/test/support/map';
 import { lapsePremium } from '@/test/support/premium';
-import { renderApp, setOnline } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/pressButton';
+import { renderApp, setForeground, setOnline } from '@/test/support/renderApp';
 
 const STORM = buildFeature({ id: 'storms:1', layerId: 'storms' });
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('content', () => {
   test('a news pin carries its source count', async () => {
@@ -76,7 +77,7 @@ describe('content', () => {
     await renderApp();
     await waitForDrawnFeatures('markers', 1);
 
-    pressButton(/Time range/);
+    await pressButton(/Time range/);
     fireEvent.press(await screen.findByRole('radio', { name: 'Last hour' }));
 
     await waitForDrawnFeatures('markers', 0);
@@ -86,7 +87,7 @@ describe('content', () => {
     serveMap();
     await renderApp();
 
-    pressButton('Switch to the light style');
+    await pressButton('Switch to the light style');
 
     expect(getMapProps().mapStyle).toBe('light');
   });
@@ -98,7 +99,7 @@ describe('layers', () => {
     await renderApp();
     await waitForDrawnFeatures('markers', 1);
 
-    pressButton('Layers');
+    await pressButton('Layers');
     fireEvent.press(await screen.findByRole('switch', { name: /Earthquakes/ }));
 
     await waitForDrawnFeatures('markers', 0);
@@ -131,7 +132,7 @@ describe('layers', () => {
     serveMap({ layers: buildLayers({ military_aircraft }) });
     await renderApp();
 
-    pressButton('Layers');
+    await pressButton('Layers');
 
     expect(await screen.findByText('Source delayed · data from 6 min ago')).toBeOnTheScreen();
   });
@@ -151,6 +152,19 @@ describe('aircraft', () => {
     expect(listDrawnFeatures('aircraft')[0]?.properties).toMatchObject({
       color: PALETTES.dark[color],
       altitudeLabel,
+    });
+  });
+
+  test('Premium sees the recent track in the aircraft’s colour', async () => {
+    const track: Coordinate[] = [[29.9, 46.1], COORDINATE_IN_VIEW];
+    serveMap({ aircraft: [buildPremiumAircraft({ track })] });
+    await renderApp({ isPremium: true });
+
+    await waitForDrawnFeatures('tracks', 1);
+
+    expect(listDrawnFeatures('tracks')[0]).toMatchObject({
+      geometry: { type: 'LineString', coordinates: track },
+      properties: { color: PALETTES.dark.red },
     });
   });
 
@@ -193,12 +207,46 @@ describe('aircraft', () => {
   });
 });
 
+describe('aircraft refresh', () => {
+  beforeEach(async () => {
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+    serveMap({ aircraft: [buildAircraft()] });
+    await renderApp();
+    await waitForDrawnFeatures('aircraft', 1);
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  /** A request starts synchronously, whereas the server records it only later. */
+  function countPendingRequests() {
+    const queryClient: QueryClient = screen.UNSAFE_getByType(QueryClientProvider).props.client;
+    return queryClient.isFetching({ queryKey: ['aircraft'] });
+  }
+
+  test('runs every 30 seconds', () => {
+    act(() => jest.advanceTimersByTime(30_000));
+
+    expect(countPendingRequests()).toBe(1);
+  });
+
+  test.each([
+    ['in the background', () => setForeground(false)],
+    ['on another tab', () => pressButton('Feed')],
+  ])('pauses %s', async (_name, leaveMap) => {
+    await leaveMap();
+
+    act(() => jest.advanceTimersByTime(30_000));
+
+    expect(countPendingRequests()).toBe(0);
+  });
+});
+
 describe('locate', () => {
   test('one tap centres the map on the device', async () => {
     serveMap();
     await renderApp();
 
-    pressButton('Show my location');
+    await pressButton('Show my location');
 
     await waitFor(() => expect(getMapProps().camera.center[0]).toBeCloseTo(DEVICE_COORDINATE[0]));
   });
@@ -208,7 +256,7 @@ describe('locate', () => {
     const { location, system } = await renderApp();
     location.requestPermission.mockResolvedValue(false);
 
-    pressButton('Show my location');
+    await pressButton('Show my location');
     fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
 
     expect(system.openSettings).toHaveBeenCalled();
@@ -219,7 +267,7 @@ describe('locate', () => {
     const { location } = await renderApp();
     location.getCoordinate.mockRejectedValue(new Error('Location services are disabled'));
 
-    pressButton('Show my location');
+    await pressButton('Show my location');
 
     expect(await screen.findByText(/Couldn’t find your location/)).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { StoryDetail } from '@/adapters/api/generated';
 import { updatePreferences } from '@/state/preferences';
@@ -6,6 +6,7 @@ import { useUsageStore } from '@/state/usage';
 import { buildArticle, buildStoryDetail } from '@/test/builders/stories';
 import { api } from '@/test/support/apiServer';
 import { acceptPurchases } from '@/test/support/premium';
+import { pressButton } from '@/test/support/pressButton';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestServices } from '@/test/support/services';
 import { exhaustStoryQuota, serveStories } from '@/test/support/stories';
@@ -34,10 +35,6 @@ function getSource(outlet: string) {
   return screen.getByRole('link', { name: outlet });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('corroboration', () => {
   test.each(['Independent: 3', 'Countries: 2', 'To verify: 22 min'])('shows %s', async (label) => {
     await renderStory(story);
@@ -45,10 +42,15 @@ describe('corroboration', () => {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
-  test('marks the first source and the one that verified the story', async () => {
+  test('marks the first source', async () => {
     await renderStory(story);
 
     expect(getSource('Harbor Wire')).toHaveTextContent(/First/);
+  });
+
+  test('marks the source that verified the story', async () => {
+    await renderStory(story);
+
     expect(getSource('Northline News')).toHaveTextContent(/Verified here/);
   });
 

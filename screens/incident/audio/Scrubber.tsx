@@ -37,7 +37,7 @@ export function Scrubber({ clip, positionS, onSeek }: ScrubberProps): ReactNode 
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('radio.position')}
       aria-valuetext={formatPosition(positionS)}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AutoFocusView } from '@/components/ui/AutoFocusView';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/lib/theme';
 
@@ -38,12 +39,11 @@ export function DetailLayout({
       contentContainerStyle={styles.content}
     >
       <View
-        aria-live="polite"
         onLayout={({ nativeEvent }) => measurer.setSummaryHeight(nativeEvent.layout.height)}
         style={[styles.summary, Boolean(expandedContent) && styles.continuedSummary]}
       >
         <View style={styles.header}>
-          <View style={styles.heading}>{heading}</View>
+          <AutoFocusView style={styles.heading}>{heading}</AutoFocusView>
           <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
         </View>
         {children}

@@ -34,6 +34,7 @@ export function IncidentDetail({
         <AppText color="textSecondary">
           {joinDetails([
             incident.address,
+            locationName,
             incident.unitCount > 0 && t('incident:units.assigned', { count: incident.unitCount }),
           ])}
         </AppText>

@@ -43,7 +43,7 @@ export function FeatureHeading({
       {...getFeatureAppearance(feature.properties)}
       isLarge={isLarge}
       label={t(`layers.${layerId}.item`)}
-      details={[locationName, isEvent && age]}
+      details={[!isLarge && locationName, isEvent && age]}
       // The title of infrastructure is a proper name.
       title={isEvent ? translatedTitle : title}
       pill={
@@ -84,7 +84,7 @@ interface HeadingProps extends Appearance, HeadingSize {
 
 function Heading({ icon, color, label, details, title, pill, isLarge }: HeadingProps): ReactNode {
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, isLarge && styles.largeHeading]}>
       <IconBadge icon={icon} color={color} size={isLarge ? 44 : 36} />
       <View style={styles.text}>
         <View style={styles.meta}>
@@ -102,6 +102,7 @@ function Heading({ icon, color, label, details, title, pill, isLarge }: HeadingP
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  largeHeading: { alignItems: 'flex-start' },
   text: { flex: 1, gap: 1 },
   meta: {
     flexDirection: 'row',

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { isMissingResource } from '@/domain/apiError';
 import { useFeatureDetail } from '@/hooks/map/useFeatureDetail';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 import { RowsSkeleton } from '../RowsSkeleton';
-import { DetailFailure } from './DetailFailure';
 import { DetailLayout, type DetailProps } from './DetailLayout';
 
 interface MissingDetailProps extends DetailProps {
@@ -16,25 +17,32 @@ interface MissingDetailProps extends DetailProps {
 
 /** Shown while the selected item is not among the map's items. */
 export function MissingDetail({ featureId, ...props }: MissingDetailProps): ReactNode {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'common']);
   const query = useFeatureDetail(featureId);
+  const getErrorMessage = useErrorMessage();
+  const hasFailed = query.isPaused || (query.isError && !isMissingResource(query.error));
 
-  function renderHeading(): ReactNode {
-    if (query.isLoading) return <RowsSkeleton rowCount={1} />;
-    if (query.isPaused || (query.isError && !isMissingResource(query.error))) {
-      return <DetailFailure query={query} />;
-    }
-    return (
-      <>
-        <AppText role="heading" variant="title">
-          {t('detail.goneTitle')}
-        </AppText>
-        <AppText variant="detail" color="textSecondary">
-          {t('detail.goneMessage')}
-        </AppText>
-      </>
-    );
-  }
+  if (query.isLoading) return <DetailLayout heading={<RowsSkeleton rowCount={1} />} {...props} />;
 
-  return <DetailLayout heading={renderHeading()} {...props} />;
+  const heading = (
+    <>
+      <AppText role="heading" variant="title">
+        {hasFailed ? t('detail.failed') : t('detail.goneTitle')}
+      </AppText>
+      <AppText variant="detail" color="textSecondary">
+        {hasFailed ? getErrorMessage(query.error) : t('detail.goneMessage')}
+      </AppText>
+    </>
+  );
+  return (
+    <DetailLayout heading={heading} {...props}>
+      {hasFailed && (
+        <Button
+          icon="refresh"
+          title={t('common:actions.retry')}
+          onPress={() => void query.refetch()}
+        />
+      )}
+    </DetailLayout>
+  );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapFeature } from '@/adapters/api/generated';
+import { useLocationFormatter } from '@/components/map/useLocationFormatter';
 import { SourceCountBadge } from '@/components/news/SourceCountBadge';
 import { Headline } from '@/components/translation/Headline';
 import { TranslationTag } from '@/components/translation/TranslationTag';
@@ -17,6 +18,7 @@ export function StoryHeading({
   feature,
   isLarge,
 }: HeadingSize & { feature: MapFeature }): ReactNode {
+  const formatLocation = useLocationFormatter();
   const age = useAge(getFeatureTime(feature));
   const { title, language, sourceCount, locationName } = feature.properties;
   const headline = { text: title, language: language ?? SOURCE_LANGUAGE };
@@ -29,10 +31,10 @@ export function StoryHeading({
       />
       <View style={styles.details}>
         <SourceCountBadge count={sourceCount ?? 0} />
-        <AppText variant="caption" color="textSecondary">
-          {joinDetails([locationName, age])}
-        </AppText>
         <TranslationTag {...headline} />
+        <AppText variant="caption" color="textSecondary">
+          {joinDetails([locationName && formatLocation(locationName), age])}
+        </AppText>
       </View>
     </>
   );

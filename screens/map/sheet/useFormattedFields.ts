@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLocationFormatter } from '@/components/map/useLocationFormatter';
 import type { Stat } from '@/components/ui/StatRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
@@ -14,10 +15,12 @@ const MIN_ROUNDED_QUANTITY = 10;
 export function useFormattedFields(fields: DetailField[]): { stats: Stat[]; facts: Stat[] } {
   const { t } = useTranslation('map');
   const { formatNumber, formatTimestamp } = useFormatters();
+  const formatLocation = useLocationFormatter();
   const now = useNow();
 
   function formatValue(field: DetailField): string | null | undefined {
     if ('text' in field) return field.text;
+    if ('countries' in field) return field.countries.map(formatLocation).join(', ');
     if ('term' in field) return field.term && t(`terms.${field.term}`);
     if ('time' in field) return field.time && formatTimestamp(field.time, now);
     const { quantity, unit } = field;
@@ -34,5 +37,6 @@ export function useFormattedFields(fields: DetailField[]): { stats: Stat[]; fact
     const isStat = 'quantity' in field && stats.length < MAX_STAT_COUNT;
     (isStat ? stats : facts).push({ label: t(`fields.${field.label}`), value });
   }
-  return { stats, facts };
+  // A single figure does not fill a row of stats.
+  return stats.length === 1 ? { stats: [], facts: [...stats, ...facts] } : { stats, facts };
 }

@@ -3,13 +3,13 @@ import { createLiveSocket } from '@/adapters/api/liveSocket';
 import { deviceLocation } from '@/adapters/location/deviceLocation';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import * as video from 'expo-video';
 
 import { DevelopmentApp } from '../DevelopmentApp';
 import { buildServerUrls, LOOPBACK_HOST, type ServerUrls } from '../ports';
 import { createFakeServices } from '../services';
 import { browserSystemActions } from './browserSystemActions';
 import { BrowserTimePicker } from './BrowserTimePicker';
+import { browserVideo } from './browserVideo';
 import { FrameWebPage } from './FrameWebPage';
 import { MapLibreMap } from './map/MapLibreMap';
 import { isDesktopWindow, PhoneFrame } from './PhoneFrame';
@@ -30,8 +30,7 @@ const services = {
   secureStorage: AsyncStorage,
   cacheStorage: AsyncStorage,
   system: browserSystemActions,
-  // expo-video implements isPictureInPictureSupported for phones only.
-  video: { ...video, isPictureInPictureSupported: () => document.pictureInPictureEnabled },
+  video: browserVideo,
   MapView: MapLibreMap,
   TimePicker: BrowserTimePicker,
   WebPage: FrameWebPage,

@@ -118,3 +118,15 @@ def test_context_makes_an_ambiguous_name_a_location(headline, expected):
 )
 def test_a_namesake_is_chosen_by_prominence_and_context(headline, expected):
     assert find_mentions(headline)[0].country_code == expected
+
+
+@pytest.mark.parametrize(
+    "headline",
+    [
+        "Sydney Kowalczyk Joins Spy Thriller",
+        "Turkey prices soar before Thanksgiving",
+        "TELL US WHAT YOU THINK",
+    ],
+)
+def test_capital_letter_alone_does_not_make_a_homonym_a_location(headline):
+    assert find_mentions(headline) == []

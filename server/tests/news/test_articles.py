@@ -26,6 +26,7 @@ def convert_item(title="Port reopens after storm", feed=NEWSPAPER_FEED, **fields
         "Port reopens after storm – as it happened",
         "Port reopens after storm – business live",
         "Port reopens after storm - Reuters",
+        "Port reopens after storm - Valley Courier",
     ],
 )
 def test_removes_labels_and_publisher_suffixes(title):
@@ -51,6 +52,9 @@ def test_keeps_words_that_belong_to_the_headline(title):
         ({"summary": "ODESA (AP) — The port reopened."}, "Associated Press"),
         ({"title": "Port reopens, Reuters reports"}, "Reuters"),
         ({"summary": "(Harbor Wire) - The port reopened."}, "Harbor Wire"),
+        ({"title": "Port Reopens, Reuters Reports"}, "Reuters"),
+        ({"title": "Port reopens — The Associated Press"}, "Associated Press"),
+        ({"title": "Port reopens (Reuters/AFP)"}, "AFP / Reuters"),
         ({"feed": WIRE_FEED}, "Harbor Wire"),
         ({"title": "Reuters photographer wins prize"}, None),
     ],

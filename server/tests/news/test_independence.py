@@ -41,3 +41,9 @@ def test_uncredited_copy_of_a_credited_reprint_belongs_to_the_agency():
     ]
 
     assert len(count_sources(articles).independent_articles) == 1
+
+
+def test_joint_credit_counts_once_with_either_agency():
+    articles = [build_test_article(wire_agency=agency) for agency in ("AFP / Reuters", "Reuters")]
+
+    assert len(count_sources(articles).independent_articles) == 1

@@ -42,6 +42,20 @@ def test_applies_the_ownership_of_the_catalogue(replay_lines):
     assert not any(row["verified"] for row in rows)
 
 
+@pytest.mark.parametrize(
+    ("hosts", "is_verified"),
+    [
+        (["m.daily.co.uk", "sport.daily.co.uk"], False),
+        (["daily.co.uk", "weekly.co.uk"], True),
+        (["daily.example.com", "weekly.example.com"], True),
+    ],
+)
+def test_identifies_an_unlisted_outlet_by_its_registrable_domain(replay_lines, hosts, is_verified):
+    rows = replay_lines(map(format_row, [*hosts, "a.example"]))
+
+    assert rows[0]["verified"] is is_verified
+
+
 def test_repeated_url_keeps_its_story(replay_lines):
     first, second = replay_lines([format_row("a.example", day=1), format_row("a.example", day=20)])
 

@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from tripoint.geography.gazetteer import Location, LocationKind
 from tripoint.geography.regions import get_region_id
-from tripoint.geography.words import load_word_list, normalize_word
+from tripoint.geography.words import is_common_word, load_word_list, normalize_word
 
 # Title case leaves short function words in lower case.
 MAX_FUNCTION_WORD_LENGTH = 4
@@ -22,6 +22,7 @@ _EVENT_NOUNS = load_word_list("event_nouns")
 _STATE_NOUNS = load_word_list("state_nouns")
 _TARGET_VERBS = load_word_list("target_verbs")
 _SETTLEMENT_NOUNS = load_word_list("settlement_nouns")
+_POULTRY_WORDS = load_word_list("poultry_words")
 _MODIFIERS = load_word_list("modifiers", "directions", "site_nouns")
 
 
@@ -48,6 +49,8 @@ def is_location(match: NameMatch, location: Location, other_matches: Sequence[Na
         return False
     if location.kind is LocationKind.CITY and _ends_longer_name(match, other_matches):
         return False
+    if match.key == "turkey":
+        return _POULTRY_WORDS.isdisjoint(map(normalize_word, match.tokens))
     if match.key in _AMBIGUOUS_WORDS:
         return _has_locative_context(match) and not _is_title_case(match.tokens)
     if match.key in _AMBIGUOUS_PERSONAL_NAMES:
@@ -99,12 +102,12 @@ def _is_personal_name(match: NameMatch, location: Location) -> bool:
 
 def _is_followed_by_proper_noun(match: NameMatch) -> bool:
     next_token = match.get_next_token()
-    return (
-        next_token.istitle()
-        and normalize_word(next_token) not in _SITE_NOUNS
-        and normalize_word(next_token) not in _EVENT_NOUNS
-        and not _is_title_case(match.tokens)
-    )
+    next_word = normalize_word(next_token)
+    if next_word in _SITE_NOUNS or next_word in _EVENT_NOUNS:
+        return False
+    if _is_title_case(match.tokens):
+        return next_token.istitle() and not is_common_word(next_word, "en")
+    return next_token.istitle()
 
 
 def _has_locative_context(match: NameMatch) -> bool:

@@ -58,6 +58,17 @@ class Location:
     def is_minor(self) -> bool:
         return self.prominence < MIN_MAJOR_PROMINENCE
 
+    @property
+    def is_national(self) -> bool:
+        return self.kind in (LocationKind.COUNTRY, LocationKind.DEMONYM)
+
+    def can_overlap(self, other: "Location") -> bool:
+        """Return False for different countries or US states. A water overlaps its coasts."""
+        if self.us_state_code and other.us_state_code:
+            return self.us_state_code == other.us_state_code
+        country_codes = set(self.coastal_country_codes or [self.country_code])
+        return not country_codes.isdisjoint(other.coastal_country_codes or [other.country_code])
+
 
 @dataclass(frozen=True, slots=True)
 class Gazetteer:

@@ -91,9 +91,8 @@ def _score_location(location: Location, context: MentionContext) -> int:
 
 
 def _is_affiliation(location: Location, context: MentionContext) -> bool:
-    is_national = location.kind in (LocationKind.COUNTRY, LocationKind.DEMONYM)
     return context.previous_word in _AFFILIATION_PREFIXES or (
-        is_national and context.next_word in _AFFILIATION_SUFFIXES
+        location.is_national and context.next_word in _AFFILIATION_SUFFIXES
     )
 
 

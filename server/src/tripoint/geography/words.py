@@ -5,6 +5,8 @@ import tomllib
 import unicodedata
 from functools import lru_cache
 
+import simplemma
+
 from tripoint.geography.data_files import read_data_file, split_list
 
 # Clause punctuation is a token, so that neither a name nor its context crosses it.
@@ -22,6 +24,11 @@ def normalize_word(word: str) -> str:
     characters = unicodedata.normalize("NFKD", word.casefold())
     unaccented_word = "".join(item for item in characters if not unicodedata.combining(item))
     return _CYRILLIC_CASE_ENDING_PATTERN.sub("", unaccented_word)
+
+
+def is_common_word(word: str, language: str) -> bool:
+    """Return whether the dictionary lists `word` in lower case, which it does not for a name."""
+    return simplemma.is_known(word, language) and simplemma.lemmatize(word, language).islower()
 
 
 def split_words(text: str) -> list[str]:

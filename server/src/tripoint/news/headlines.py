@@ -14,6 +14,10 @@ PREFIX_PATTERN = re.compile(
 )
 SUFFIX_PATTERN = re.compile(r" ([-–—|]) ((?:(?! [-–—|] ).)+)$")
 LABEL_PATTERN = re.compile(rf"{LABEL}|.+ live", re.IGNORECASE)
+PUBLISHER_PATTERN = re.compile(
+    r"(?:[A-Z]\S* )+(?:Times|Post|News|Herald|Courier|Tribune|Journal|Gazette|Press|News Agency)"
+    r"|AP|[\w.-]+\.(?:com|org|net)"
+)
 NON_ALPHANUMERIC_PATTERN = re.compile(r"[\W_]+")
 MAX_SUFFIX_WORD_COUNT = 5
 OPINION_LABELS = {"opinion", "editorial", "letter", "letters"}
@@ -40,7 +44,7 @@ def is_suffix(match: re.Match[str], publisher_names: str) -> bool:
     if separator == "|" or LABEL_PATTERN.fullmatch(text):
         return text.lower() not in OPINION_LABELS
     name = compact_text(text).removeprefix("the").removesuffix("news")
-    return name in compact_text(publisher_names)
+    return name in compact_text(publisher_names) or PUBLISHER_PATTERN.fullmatch(text) is not None
 
 
 def compact_text(text: str) -> str:

@@ -1,6 +1,6 @@
 """Counts the independent sources among the articles of a story."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Container, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from functools import lru_cache
@@ -9,6 +9,7 @@ from uuid import UUID
 from tripoint.news.articles import Article
 from tripoint.news.headlines import compact_text
 from tripoint.news.tables import DuplicateReason
+from tripoint.news.wires import AGENCY_SEPARATOR
 
 MIN_REPRINT_WORD_COUNT = 10
 """Two newsrooms can arrive at the same shorter title by themselves."""
@@ -28,7 +29,8 @@ class SourceCount:
     """Every other article, by its id."""
 
 
-def count_sources(articles: Iterable[Article]) -> SourceCount:
+def count_sources(articles: Iterable[Article], related_ids: Container[UUID] = ()) -> SourceCount:
+    """An article in `related_ids` does not count, and is listed under the first source."""
     ordered_articles = sorted(articles, key=get_publication_order)
     independent_articles: list[Article] = []
     duplicates: dict[UUID, Duplicate] = {}
@@ -37,6 +39,8 @@ def count_sources(articles: Iterable[Article]) -> SourceCount:
     for article, group in zip(ordered_articles, group_reprints(ordered_articles), strict=True):
         if counted := counted_by_owner.get(article.owner_group) or counted_by_group.get(group):
             duplicates[article.id] = Duplicate(counted.id, explain_duplicate(article, counted))
+        elif article.id in related_ids and independent_articles:
+            duplicates[article.id] = Duplicate(independent_articles[0].id, DuplicateReason.RELATED)
         else:
             independent_articles.append(article)
             counted_by_owner[article.owner_group] = counted_by_group[group] = article
@@ -68,7 +72,7 @@ def group_reprints(articles: Sequence[Article]) -> list[int]:
 
 @lru_cache(maxsize=4096)
 def list_reprint_keys(article: Article) -> list[str]:
-    keys = [f"wire:{article.wire_agency}"] if article.wire_agency else []
+    keys = [f"wire:{agency}" for agency in list_agencies(article)]
     if len(article.title.split()) >= MIN_REPRINT_WORD_COUNT:
         keys.append(f"title:{compact_text(article.title)}")
     if article.summary:
@@ -76,11 +80,15 @@ def list_reprint_keys(article: Article) -> list[str]:
     return keys
 
 
+def list_agencies(article: Article) -> list[str]:
+    return article.wire_agency.split(AGENCY_SEPARATOR) if article.wire_agency else []
+
+
 def explain_duplicate(article: Article, counted: Article) -> DuplicateReason:
     if article.outlet == counted.outlet:
         return DuplicateReason.SAME_OUTLET
     if article.owner_group == counted.owner_group:
         return DuplicateReason.SAME_OWNER
-    if article.wire_agency and article.wire_agency == counted.wire_agency:
+    if set(list_agencies(article)) & set(list_agencies(counted)):
         return DuplicateReason.SAME_WIRE
     return DuplicateReason.SAME_TEXT

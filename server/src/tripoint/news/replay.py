@@ -3,10 +3,12 @@
 import codecs
 from collections.abc import Iterator
 from datetime import UTC, datetime
+from functools import cache
 from itertools import groupby
 from pathlib import Path
 from typing import Annotated
 
+from publicsuffixlist import PublicSuffixList
 from pydantic import AfterValidator, AwareDatetime, BaseModel, Field, ValidationError
 from pydantic_core import to_json
 
@@ -15,8 +17,8 @@ from tripoint.news.articles import Article, build_article
 from tripoint.news.clustering.cluster import Cluster
 from tripoint.news.clustering.index import StoryIndex
 from tripoint.news.clustering.pipeline import ingest_articles
+from tripoint.news.clustering.representative import count_story_sources
 from tripoint.news.feeds import FeedItem, parse_title
-from tripoint.news.independence import count_sources
 from tripoint.news.links import normalize_link
 from tripoint.news.outlets import Feed, OutletKind, load_feeds
 from tripoint.news.settings import DEFAULT_CATALOGUE
@@ -26,6 +28,10 @@ from tripoint.news.wires import WireDetector
 
 LANGUAGE = "en"
 NO_CATEGORY_HINT = "general"
+DOCUMENTATION_DOMAINS = {"example.com", "example.net", "example.org"}
+"""Nobody owns these (RFC 2606), so each of their subdomains stands for another outlet."""
+
+load_public_suffixes = cache(PublicSuffixList)
 
 
 class HeadlineRow(BaseModel, str_strip_whitespace=True, str_min_length=1):
@@ -71,26 +77,35 @@ def build_articles(rows: list[HeadlineRow]) -> list[Article]:
 
 
 def find_feed(catalogue: list[Feed], domain: str) -> Feed:
-    """Return the catalogue's facts about `domain`. An unlisted outlet is its own owner."""
-    feeds = [feed for feed in catalogue if is_same_site(feed.domain, domain)]
+    """Return the catalogue's facts about `domain`. An unlisted site is its own owner."""
+    site = get_registrable_domain(domain)
+    feeds = [feed for feed in catalogue if is_within_domain(domain, feed.domain)] or [
+        feed for feed in catalogue if is_within_domain(feed.domain, site)
+    ]
     if len({feed.category_hint for feed in feeds}) == 1:
         return feeds[0]
     if feeds:
         return feeds[0].model_copy(update={"category_hint": NO_CATEGORY_HINT})
     return Feed(
-        outlet=domain,
+        outlet=site,
         domain=domain,
         feed_url=f"https://{domain}",
         language=LANGUAGE,
         country="ZZ",
         category_hint=NO_CATEGORY_HINT,
-        owner_group=domain,
+        owner_group=site,
         kind=OutletKind.PRIVATE,
     )
 
 
-def is_same_site(left: str, right: str) -> bool:
-    return left == right or left.endswith(f".{right}") or right.endswith(f".{left}")
+def get_registrable_domain(host: str) -> str:
+    """Return "daily.co.uk" for "m.daily.co.uk"."""
+    domain = load_public_suffixes().privatesuffix(host)
+    return host if domain is None or domain in DOCUMENTATION_DOMAINS else domain
+
+
+def is_within_domain(host: str, domain: str) -> bool:
+    return host == domain or host.endswith(f".{domain}")
 
 
 def replay_articles(index: StoryIndex, articles: list[Article]) -> Iterator[Cluster]:
@@ -112,7 +127,7 @@ def get_epoch_hour(article: Article) -> float:
 
 
 def format_story(cluster: Cluster) -> bytes:
-    articles = count_sources(cluster.articles).independent_articles
+    articles = count_story_sources(cluster).independent_articles
     subject = build_subject_columns(articles)
     prediction = {
         # Story ids are random, so the first article's id makes the output reproducible.

@@ -8,7 +8,7 @@ from tripoint.news.articles import Article
 from tripoint.news.categories import classify_story
 from tripoint.news.clustering.cluster import Cluster
 from tripoint.news.clustering.pipeline import build_member
-from tripoint.news.clustering.representative import choose_headline
+from tripoint.news.clustering.representative import choose_headline, count_story_sources
 from tripoint.news.clustering.verification import MIN_SOURCE_COUNT
 from tripoint.news.independence import Duplicate, count_sources
 from tripoint.news.ranking import compute_rank_score
@@ -28,7 +28,7 @@ class StoryRows:
 
 
 def build_story_rows(cluster: Cluster, language: str) -> StoryRows:
-    source_count = count_sources(cluster.articles)
+    source_count = count_story_sources(cluster)
     subject_columns = build_subject_columns(source_count.independent_articles)
     titles = [article.title for article in cluster.articles]
     story = {

@@ -32,6 +32,7 @@ class DuplicateReason(StrEnum):
     SAME_OWNER = "same_owner"
     SAME_WIRE = "same_wire"
     SAME_TEXT = "same_text"
+    RELATED = "related"
 
 
 class Story(SQLModel, table=True):

@@ -7,11 +7,11 @@ from tripoint.news.feeds import FeedItem
 from tripoint.news.outlets import Feed
 
 AGENCY_ALIASES = {
-    "Reuters": ["REUTERS"],
-    "Associated Press": ["AP"],
+    "Reuters": ["Thomson Reuters", "reuters.com"],
+    "Associated Press": ["AP", "apnews.com"],
     "AFP": ["Agence France-Presse", "Agence France Presse"],
     "Bloomberg": [],
-    "dpa": ["DPA"],
+    "dpa": [],
     "EFE": [],
     "ANSA": [],
     "Europa Press": [],
@@ -35,12 +35,16 @@ AGENCY_ALIASES = {
 }
 
 CREDIT_TEMPLATES = [
-    r"\(NAME\)",
-    r"^NAME\s*[-–—:]\s",
-    r"[-–—:|]\s?NAME(?: News)?$",
-    r"NAME(?: News| news agency)? (?:reports?|reported|says|said)\b",
-    r"\b(?i:by|via|told|tells?|citing|according to|source:) (?i:the )?NAME",
+    r"[(\[]NAMES[)\]]",
+    r"^NAMES(?i: exclusive| sources?| report)?\s*[-–—:|]\s",
+    r"[-–—:|,©]\s?NAMES\.?$",
+    r"[.!?] NAMES$",
+    r"NAMES(?i:(?: sources?| has)? (?:reports?|reported|says?|said|learns|learned))\b",
+    r"\b(?i:by|via|per|told|tells?|citing|according to|sources?:|(?:inputs?|files) from) NAMES",
 ]
+"""NAMES stands for one agency, or for several as in "AFP/Reuters"."""
+
+AGENCY_SEPARATOR = " / "
 
 
 class WireDetector:
@@ -48,19 +52,22 @@ class WireDetector:
         """Recognise the agencies of AGENCY_ALIASES and the wire outlets among `feeds`."""
         self._agencies = {feed.outlet: feed.outlet for feed in feeds if feed.is_wire}
         for agency, aliases in AGENCY_ALIASES.items():
-            self._agencies |= dict.fromkeys([agency, *aliases], agency)
-        name_pattern = rf"\b({'|'.join(map(re.escape, self._agencies))})\b"
-        self._name_pattern = re.compile(name_pattern)
-        self._credit_patterns = [
-            re.compile(template.replace("NAME", name_pattern)) for template in CREDIT_TEMPLATES
-        ]
+            self._agencies |= dict.fromkeys([agency, agency.upper(), *aliases], agency)
+        name = rf"\b(?:{'|'.join(map(re.escape, self._agencies))})\b"
+        self._name_pattern = re.compile(name)
+        full_name = rf"(?i:the )?{name}(?i: news)?(?i: agency)?"
+        names = rf"{full_name}(?:(?: ?/ ?|, | and ){full_name})*"
+        self._credit_pattern = re.compile("|".join(CREDIT_TEMPLATES).replace("NAMES", names))
 
     def find_agency(self, feed: Feed, item: FeedItem) -> str | None:
-        """Return the agency that the byline, title or summary credits, or that owns `feed`."""
-        if match := self._name_pattern.search(item.byline):
-            return self._agencies[match[1]]
+        """Return the agency that the byline, title or summary credits, or that owns `feed`.
+
+        The agencies of a joint credit are joined by AGENCY_SEPARATOR.
+        """
+        credit_texts = [item.byline]
         for text in filter(self._name_pattern.search, (item.title, item.summary)):
-            for pattern in self._credit_patterns:
-                if match := pattern.search(text):
-                    return self._agencies[match[1]]
-        return self._agencies[feed.outlet] if feed.is_wire else None
+            credit_texts += self._credit_pattern.findall(text)
+        names = self._name_pattern.findall("\n".join(credit_texts))
+        if not names and feed.is_wire:
+            names = [feed.outlet]
+        return AGENCY_SEPARATOR.join(sorted({self._agencies[name] for name in names})) or None

@@ -16,6 +16,9 @@ from tests.support.articles import build_test_article, build_test_articles, clus
         ("Inspectors agree monitoring schedule", "Negotiators agree monitoring schedule"),
         ("Russia strikes Ukraine power grid", "Ukraine power grid struck by Russia"),
         ("Rebels reject ceasefire proposal", "Rebels do not accept ceasefire proposal"),
+        ("Rebels reject ceasefire proposal", "Rebels turn down ceasefire proposal"),
+        ("Indonesia lifts ban on palm oil exports", "Indonesian palm oil export ban lifted"),
+        ("Airline cuts winter routes", "Airline trims winter routes as fuel costs rise"),
     ],
     ids=lambda titles: titles[1],
 )
@@ -33,6 +36,10 @@ def test_rewordings_form_one_story(titles):
         ("Toyota recalls cars over brake fault", "Brake fault prompts car recall at Nissan"),
         ("Regulator fines Novex over Arden merger", "Regulator fines Zentra over Arden merger"),
         ("Ferry sinking kills 30 off Lombok", "Ferry sinking kills 30 off Sumbawa"),
+        ("Nice tram crash injures twelve", "Lyon tram crash injures twelve"),
+        ("Chemical leak forces evacuation in Ohio", "Chemical leak forces evacuation in Atlanta"),
+        ("Visa suffers global payments outage", "Mastercard suffers global payments outage"),
+        ("Deutsche Bank offices raided", "Danske Bank offices raided"),
     ],
     ids=lambda titles: titles[1],
 )
@@ -49,10 +56,28 @@ def test_one_template_with_another_location_or_name_forms_two_stories(titles):
         ("Army shelled border village", "Army denies it shelled border village"),
         ("Government calls early election", "Government rules out early election"),
         ("Russia strikes Ukraine power plant", "Ukraine strikes Russia power plant"),
+        ("Germany expels two Russian diplomats", "Russia expels two German diplomats"),
+        ("DOCKERS ACCEPT PENSION OFFER", "DOCKERS TURN DOWN PENSION OFFER"),
+        ("Chile attends regional trade summit", "Chile boycotts regional trade summit"),
+        ("Malaysia bans poultry exports", "Malaysia lifts ban on poultry exports"),
+        ("Hungary signs gas supply deal", "Hungary may sign gas supply deal"),
+        ("Bank raises interest rates as wages fall", "Bank lowers interest rates as wages rise"),
     ],
     ids=lambda titles: titles[1],
 )
 def test_contradicting_headlines_form_two_stories(titles):
+    assert len(cluster_articles(build_test_articles(titles))) == 2
+
+
+def test_one_template_with_another_subject_forms_two_stories():
+    titles = ["Uganda declares measles outbreak", "Uganda declares cholera outbreak"]
+
+    assert len(cluster_articles(build_test_articles(titles))) == 2
+
+
+def test_headlines_that_share_only_a_long_name_form_two_stories():
+    titles = ["European Central Bank fines lender", "European Central Bank unveils banknotes"]
+
     assert len(cluster_articles(build_test_articles(titles))) == 2
 
 
@@ -69,10 +94,18 @@ def test_neutral_headline_does_not_bridge_a_contradiction():
         "Dollar exchange rate against the euro",
         "Gold price today: city rates",
         "Petrol and diesel prices for January 8, 2027",
+        "Silver price in Mumbai, 12 March",
+        "Tuesday’s weather: sunny spells and showers",
     ],
 )
 def test_routine_items_never_cluster(title):
     assert len(cluster_articles(build_test_articles([title] * 3))) == 3
+
+
+def test_exchange_rate_policy_is_not_a_routine_item():
+    articles = build_test_articles(["Argentina scraps exchange rate controls"] * 3)
+
+    assert len(cluster_articles(articles)) == 1
 
 
 def test_headlines_more_than_24_hours_apart_form_two_stories():

@@ -9,7 +9,15 @@ from tests.support.articles import (
     build_test_articles,
     cluster_articles,
 )
-from tripoint.news.clustering.representative import choose_headline
+from tripoint.news.clustering.representative import choose_headline, count_story_sources
+from tripoint.news.tables import DuplicateReason
+
+PAYMENT_TITLES = [
+    "Novex Play Store accepts wallet payments for apps",
+    "Wallet payments for apps accepted by Novex Play Store",
+    "Novex Play Store adds wallet payments for apps",
+]
+RELATED_TITLE = "Novex Play Store hosts rival apps"
 
 
 def test_prefers_the_latest_figure():
@@ -36,3 +44,29 @@ def test_ignores_a_later_headline_that_is_less_representative(fields):
     [story] = cluster_articles([*articles, build_test_article(**fields)])
 
     assert choose_headline(story) in FERRY_TITLES
+
+
+def test_later_rewording_counts_as_a_source():
+    titles = [*PAYMENT_TITLES, "Wallet payments arrive in Novex Play Store"]
+
+    [story] = cluster_articles(build_test_articles(titles))
+
+    assert len(count_story_sources(story).independent_articles) == 4
+
+
+def test_later_article_on_the_same_subject_is_listed_as_related():
+    articles = build_test_articles([*PAYMENT_TITLES, RELATED_TITLE])
+
+    [story] = cluster_articles(articles)
+
+    assert count_story_sources(story).duplicates[articles[-1].id].reason is DuplicateReason.RELATED
+
+
+def test_related_articles_never_supply_the_headline():
+    related_titles = [
+        f"{RELATED_TITLE} {ending}" for ending in ("soon", "abroad", "free", "early", "")
+    ]
+
+    [story] = cluster_articles(build_test_articles(PAYMENT_TITLES + related_titles))
+
+    assert choose_headline(story) in PAYMENT_TITLES

@@ -8,6 +8,11 @@ from tests.support.articles import (
     build_test_articles,
     cluster_articles,
 )
+from tripoint.news.clustering.verification import BUSY_CLUSTER_COUNT
+
+LOOSE_TITLE = (
+    "Lombok ferry sinking: grieving relatives blame operator, inspectors, harbour rules, greed"
+)
 
 
 def list_verified(articles):
@@ -52,6 +57,35 @@ def test_chain_of_headlines_on_two_events_stays_pending():
     assert list_verified(build_test_articles(titles)) == []
 
 
+def test_headlines_that_overlap_only_in_their_leads_stay_pending():
+    titles = [
+        "Lombok ferry sinks, stranding tourists, traders and crew",
+        "Lombok ferry sinks during monsoon squall near coral reef",
+        "Lombok ferry sinks as coastguard dispatches navy divers",
+    ]
+
+    [cluster] = cluster_articles(build_test_articles(titles))
+
+    assert not cluster.is_verified
+
+
+def test_investigation_does_not_confirm_a_resignation():
+    titles = [
+        "Peru police investigate mayor over road contracts",
+        "Peru mayor resigns over road contracts",
+        "Mayor in Peru quits over road contracts",
+    ]
+
+    assert list_verified(build_test_articles(titles)) == []
+
+
+def test_loosely_worded_article_does_not_verify_in_a_busy_index():
+    other_news = build_test_articles(["Unrelated item"] * BUSY_CLUSTER_COUNT)
+    reports = build_test_articles([*FERRY_TITLES[:2], LOOSE_TITLE])
+
+    assert list_verified([*other_news, *reports]) == []
+
+
 def test_earlier_article_on_the_same_topic_is_not_a_source():
     preview = build_test_article(
         "Is Lombok ferry travel a deadly gamble for commuters?", age_hours=20
@@ -65,10 +99,7 @@ def test_earlier_article_on_the_same_topic_is_not_a_source():
 
 @pytest.mark.parametrize(("section", "verified_count"), [("world", 1), ("opinion", 0)])
 def test_loosely_worded_article_verifies_only_as_a_report(section, verified_count):
-    title = (
-        "Lombok ferry sinking: grieving relatives blame operator, inspectors, harbour rules, greed"
-    )
-    third_article = build_test_article(title, url=f"https://news.example/{section}/ferry")
+    third_article = build_test_article(LOOSE_TITLE, url=f"https://news.example/{section}/ferry")
     reports = build_test_articles(FERRY_TITLES[:2], age_hours=12)
 
     assert len(list_verified([*reports, third_article])) == verified_count

@@ -20,10 +20,13 @@ class Member:
     terms: Terms
 
     @property
-    def is_plain_report(self) -> bool:
+    def is_commentary(self) -> bool:
         """A column or a live page follows a topic, however plain its headline is."""
-        is_commentary = COMMENTARY_SECTION_PATTERN.search(self.article.url)
-        return self.terms.is_plain_report and not is_commentary
+        return COMMENTARY_SECTION_PATTERN.search(self.article.url) is not None
+
+    @property
+    def is_plain_report(self) -> bool:
+        return self.terms.is_plain_report and not self.is_commentary
 
 
 @dataclass(eq=False, slots=True)

@@ -7,7 +7,7 @@ from tripoint.geography.gazetteer import LocationKind
 from tripoint.news.clustering.terms import LocationKey, Terms
 
 MIN_CONTRADICTING_SHARE = 0.25
-"""At or below this share of a story's headlines, an opposite word is about a side issue."""
+"""At or below this share of a story's headlines, a location or an opposite is a side issue."""
 
 Headlines = Sequence[Terms]
 
@@ -17,8 +17,7 @@ def has_conflict(left: Headlines, right: Headlines) -> bool:
         any(terms.is_denial for terms in left) != any(terms.is_denial for terms in right)
         or has_location_conflict(left, right)
         or has_name_conflict(left, right)
-        or replaces_locality(left, right)
-        or replaces_locality(right, left)
+        or has_conflicting_substitution(left, right)
         or is_contradicted(left, right)
         or is_contradicted(right, left)
     )
@@ -26,22 +25,20 @@ def has_conflict(left: Headlines, right: Headlines) -> bool:
 
 def has_location_conflict(left: Headlines, right: Headlines) -> bool:
     """Detect one template with another location. Only cities exclude cities, and so on."""
-    left_counts = Counter([location for terms in left for location in terms.locations])
-    right_counts = Counter([location for terms in right for location in terms.locations])
-    left_levels = find_own_location_levels(left_counts, right_counts)
-    return not left_levels.isdisjoint(find_own_location_levels(right_counts, left_counts))
+    return bool(find_own_location_kinds(left, right) & find_own_location_kinds(right, left))
 
 
-def find_own_location_levels(
-    counts: Counter[LocationKey], other_counts: Counter[LocationKey]
-) -> set[LocationKind]:
-    """Return the levels at which a most-named location of `counts` is not in `other_counts`."""
-    max_counts: dict[LocationKind, int] = {}
-    own_levels = set()
-    for (level, name), count in counts.most_common():
-        if count == max_counts.setdefault(level, count) and (level, name) not in other_counts:
-            own_levels.add(level)
-    return own_levels
+def find_own_location_kinds(group: Headlines, other_group: Headlines) -> set[LocationKind]:
+    """Return the kinds for which a most-named location of `group` is not in `other_group`."""
+    counts = Counter([location for terms in group for location in terms.locations])
+    max_counts = {kind: count for (kind, _), count in reversed(counts.most_common())}
+    return {
+        kind
+        for (kind, name), count in counts.items()
+        if count == max_counts[kind]
+        and count > MIN_CONTRADICTING_SHARE * len(group)
+        and not any((kind, name) in terms.locations for terms in other_group)
+    }
 
 
 def has_name_conflict(left: Headlines, right: Headlines) -> bool:
@@ -57,13 +54,35 @@ def has_name_conflict(left: Headlines, right: Headlines) -> bool:
     )
 
 
-def replaces_locality(group: Headlines, other_group: Headlines) -> bool:
-    """Detect a town that the gazetteer lacks: a name where `other_group` has a locality."""
-    localities = [[name] for kind, name in other_group[0].locations if kind != LocationKind.COUNTRY]
+def has_conflicting_substitution(left: Headlines, right: Headlines) -> bool:
+    """Detect one changed word between the same neighbours that changes the event."""
+    left_tokens, right_tokens = index_own_tokens(left, right), index_own_tokens(right, left)
     return any(
-        context in find_own_contexts(group[0].names, group, other_group)
-        for context in find_own_contexts(localities, other_group, group)
+        changes_event(left[0], left_tokens[context], right[0], right_tokens[context])
+        for context in left_tokens.keys() & right_tokens.keys()
     )
+
+
+def index_own_tokens(group: Headlines, other_group: Headlines) -> dict[tuple[str, str], str]:
+    return {
+        context: token
+        for token in group[0].tokens - other_group[0].tokens
+        for context in find_own_contexts([[token]], group, other_group)
+    }
+
+
+def changes_event(left: Terms, left_token: str, right: Terms, right_token: str) -> bool:
+    if left.negative_tokens ^ right.negative_tokens in ({left_token}, {right_token}):
+        return True
+    if left_token not in left.capitalized_tokens or right_token not in right.capitalized_tokens:
+        return False
+    left_location, right_location = left.find_location(left_token), right.find_location(right_token)
+    if left_location and right_location:
+        return not left_location.can_overlap(right_location)
+    # A country is interchangeable with its leader or its institutions: "Russia" and "Kremlin".
+    if (location := left_location or right_location) and location.is_national:
+        return False
+    return left_token in left.entity_tokens or right_token in right.entity_tokens
 
 
 def find_own_contexts(
@@ -80,10 +99,12 @@ def find_own_contexts(
 
 def is_contradicted(group: Headlines, other_group: Headlines) -> bool:
     """Return whether `other_group` opposes a claim that most of `group` makes."""
-    claim_counts = Counter([claim for terms in group for claim in terms.claims])
+    claim_counts = Counter([claim for terms in group for claim in terms.claims.items()])
     majority_claims = [claim for claim, count in claim_counts.items() if count > len(group) / 2]
-    for subject, side in majority_claims:
-        sides = Counter(terms.get_side(subject) for terms in other_group)
-        if sides[not side] > max(sides[side], MIN_CONTRADICTING_SHARE * len(other_group)):
+    for subject, value in majority_claims:
+        values = list(filter(None, (terms.get_claim_value(subject) for terms in other_group)))
+        agreeing_count = values.count(value)
+        tolerated_count = max(agreeing_count, MIN_CONTRADICTING_SHARE * len(other_group))
+        if len(values) - agreeing_count > tolerated_count:
             return True
     return False

@@ -58,12 +58,8 @@ class StoryIndex:
         shared_counts = Counter(chain.from_iterable(postings))
         return [cluster for cluster, count in shared_counts.items() if count >= min_shared_count]
 
-    @property
-    def corpus_size(self) -> int:
-        return max(len(self._clusters_by_url), MIN_CORPUS_SIZE)
-
     def compute_idf(self, tokens: Iterable[str]) -> dict[str, float]:
         """Return the inverse document frequency of each token among the indexed articles."""
-        corpus_size = self.corpus_size
+        corpus_size = max(len(self._clusters_by_url), MIN_CORPUS_SIZE)
         get_frequency = self._document_frequencies.get
         return {token: math.log1p(corpus_size / (get_frequency(token, 0) + 1)) for token in tokens}

@@ -3,7 +3,7 @@
 import math
 from datetime import timedelta
 
-from tripoint.news.clustering.cluster import Cluster
+from tripoint.news.clustering.cluster import Cluster, Member
 from tripoint.news.clustering.conflicts import has_conflict
 from tripoint.news.clustering.index import StoryIndex
 from tripoint.news.clustering.terms import Terms
@@ -20,8 +20,8 @@ MIN_OVERLAP = 0.6
 MIN_SHARED_TOKEN_COUNT = 3
 """Two shared tokens are often only a person's name."""
 
-CORE_TOKEN_COUNT = 5
-"""A story's heaviest tokens act as one more headline, which joins rewordings of the event."""
+MIN_ACTION_TOKEN_COUNT = 2
+"""Names and one other word, such as "talks" or "primary", describe a topic and not an event."""
 
 MIN_MATCH_COSINE = 0.3
 """Rejects a headline that resembles only an outlying member of the story."""
@@ -29,26 +29,25 @@ MIN_MATCH_COSINE = 0.3
 MIN_MERGE_COSINE = 0.3
 """Keeps apart two stories that have only one bridging headline in common."""
 
-MIN_VERIFIED_MERGE_COSINE = 0.42
+MIN_VERIFIED_MERGE_COSINE = 0.5
 """Averaging makes the centroids of large stories on one topic alike, so they need more."""
-
-Vector = dict[str, float]
 
 
 def find_matches(index: StoryIndex, incoming: Cluster) -> list[Cluster]:
     """Return the clusters that the one article of `incoming` matches, the most similar first."""
     scores = {
-        cluster: score
+        cluster: cosine
         for cluster in index.find_candidates(incoming.token_counts, MIN_SHARED_TOKEN_COUNT)
         if is_concurrent(incoming, cluster)
-        and (score := score_match(index, incoming, cluster)) >= MIN_MATCH_COSINE
+        and any(is_similar(incoming.members[0], member) for member in cluster.members)
+        and (cosine := compute_cosine(index, incoming, cluster)) >= MIN_MATCH_COSINE
         and is_compatible(incoming, cluster)
     }
     return sorted(scores, key=lambda cluster: (-scores[cluster], cluster.articles[0].url))
 
 
 def can_merge(index: StoryIndex, left: Cluster, right: Cluster) -> bool:
-    cosine = compute_cosine(compute_centroid(index, left), compute_centroid(index, right))
+    cosine = compute_cosine(index, left, right)
     are_both_verified = left.is_verified and right.is_verified
     min_cosine = MIN_VERIFIED_MERGE_COSINE if are_both_verified else MIN_MERGE_COSINE
     return cosine >= min_cosine and is_concurrent(left, right) and is_compatible(left, right)
@@ -66,28 +65,22 @@ def is_compatible(left: Cluster, right: Cluster) -> bool:
     )
 
 
-def score_match(index: StoryIndex, incoming: Cluster, cluster: Cluster) -> float:
-    """Return the cosine of the two, or 0 if `incoming` overlaps neither a member nor the core."""
-    terms = incoming.members[0].terms
-    has_similar_member = any(
-        is_similar(terms, member.terms)
-        and abs(member.article.published_at - incoming.first_seen) <= MATCH_WINDOW
-        for member in cluster.members
+def is_similar(left: Member, right: Member) -> bool:
+    """Return whether two headlines within MATCH_WINDOW overlap in more than their names."""
+    has_overlap = (
+        is_overlapping(left.terms.tokens, right.terms.tokens)
+        or is_overlapping(left.terms.lead_tokens, right.terms.tokens)
+        or is_overlapping(left.terms.tokens, right.terms.lead_tokens)
     )
-    if not has_similar_member and len(cluster.members) == 1:
-        return 0
-    centroid = compute_centroid(index, cluster)
-    if not has_similar_member and not is_overlapping(terms.tokens, find_core_tokens(centroid)):
-        return 0
-    return compute_cosine(compute_centroid(index, incoming), centroid)
-
-
-def is_similar(left: Terms, right: Terms) -> bool:
     return (
-        is_overlapping(left.tokens, right.tokens)
-        or is_overlapping(left.lead_tokens, right.tokens)
-        or is_overlapping(left.tokens, right.lead_tokens)
+        has_overlap
+        and abs(left.article.published_at - right.article.published_at) <= MATCH_WINDOW
+        and count_shared_actions(left.terms, right.terms) > 0
     )
+
+
+def count_shared_actions(left: Terms, right: Terms) -> int:
+    return len(left.action_tokens & right.action_tokens)
 
 
 def is_overlapping(left: frozenset[str], right: frozenset[str]) -> bool:
@@ -98,7 +91,7 @@ def is_overlapping(left: frozenset[str], right: frozenset[str]) -> bool:
     )
 
 
-def compute_centroid(index: StoryIndex, cluster: Cluster) -> Vector:
+def compute_centroid(index: StoryIndex, cluster: Cluster) -> dict[str, float]:
     """Return the unit vector of the token counts, weighted by the square root of IDF."""
     counts = cluster.token_counts
     idf = index.compute_idf(counts)
@@ -107,10 +100,7 @@ def compute_centroid(index: StoryIndex, cluster: Cluster) -> Vector:
     return {token: weight / norm for token, weight in zip(counts, weights, strict=True)}
 
 
-def find_core_tokens(centroid: Vector) -> frozenset[str]:
-    ranked_tokens = sorted(centroid, key=lambda token: (-centroid[token], token))
-    return frozenset(ranked_tokens[:CORE_TOKEN_COUNT])
-
-
-def compute_cosine(left: Vector, right: Vector) -> float:
-    return math.fsum(left[token] * right[token] for token in left.keys() & right.keys())
+def compute_cosine(index: StoryIndex, left: Cluster, right: Cluster) -> float:
+    left_centroid, right_centroid = compute_centroid(index, left), compute_centroid(index, right)
+    shared_tokens = left_centroid.keys() & right_centroid.keys()
+    return math.fsum(left_centroid[token] * right_centroid[token] for token in shared_tokens)

@@ -1,4 +1,4 @@
-"""Chooses the headline that a story shows."""
+"""Chooses the headline that a story shows, and the articles that count as its sources."""
 
 import math
 from collections import Counter
@@ -6,25 +6,71 @@ from datetime import datetime
 
 from tripoint.news.articles import Article
 from tripoint.news.clustering.cluster import Cluster, Member
+from tripoint.news.clustering.matching import (
+    MIN_ACTION_TOKEN_COUNT,
+    count_shared_actions,
+    is_overlapping,
+)
+from tripoint.news.clustering.terms import Terms
+from tripoint.news.independence import SourceCount, count_sources
 
 MIN_SCORE_SHARE = 0.85
-"""Among headlines that score this share of the best, the latest has the current figures."""
+"""A later headline with a figure replaces the best one if it has this share of its score."""
 
 MAX_DISPLAYED_LENGTH = 120
 
 
 def choose_headline(cluster: Cluster) -> str:
+    return choose_representative(cluster).article.title
+
+
+def count_story_sources(cluster: Cluster) -> SourceCount:
+    """Count the quorum, and each other article that reports what the displayed headline does."""
+    displayed_terms = choose_representative(cluster).terms
+    related_ids = {
+        member.article.id
+        for member in cluster.members
+        if cluster.is_verified and not supports_headline(member.terms, displayed_terms)
+    }
+    return count_sources(cluster.articles, related_ids - cluster.quorum_ids)
+
+
+def supports_headline(terms: Terms, headline_terms: Terms) -> bool:
+    min_count = 1 if is_overlapping(terms.tokens, headline_terms.tokens) else MIN_ACTION_TOKEN_COUNT
+    return count_shared_actions(terms, headline_terms) >= min_count
+
+
+def choose_representative(cluster: Cluster) -> Member:
     # Reprints would outvote original wordings, and a changed figure is not a deviation.
     wordings = {member.terms.tokens for member in cluster.members}
-    token_counts = Counter(token for tokens in wordings for token in tokens if not token.isdigit())
-    members = [member for member in cluster.members if is_displayable(member)]
+    token_counts = Counter(token for tokens in wordings for token in tokens if not is_figure(token))
     scores = {
-        member.article: score_wording(member.terms.tokens, token_counts)
-        for member in members or cluster.members
+        member: score_wording(member.terms.tokens, token_counts)
+        for member in list_candidates(cluster)
     }
-    min_score = MIN_SCORE_SHARE * max(scores.values())
-    candidates = [article for article, score in scores.items() if score >= min_score]
-    return max(candidates, key=lambda article: (get_title_time(article), article.id)).title
+    best_score = max(scores.values())
+    finalists = [
+        member
+        for member, score in scores.items()
+        if score == best_score
+        or (score >= MIN_SCORE_SHARE * best_score and any(map(is_figure, member.terms.tokens)))
+    ]
+    return max(finalists, key=lambda member: (get_title_time(member.article), member.article.id))
+
+
+def list_candidates(cluster: Cluster) -> list[Member]:
+    """Return what the whole quorum supports, so that a follow-up is not shown as verified."""
+    quorum = [member for member in cluster.members if member.article.id in cluster.quorum_ids]
+    supported = [
+        member
+        for member in cluster.members
+        if member in quorum or all(supports_headline(item.terms, member.terms) for item in quorum)
+    ]
+    return list(filter(is_displayable, supported)) or supported
+
+
+def is_figure(token: str) -> bool:
+    return token[0].isdigit()
 
 
 def is_displayable(member: Member) -> bool:

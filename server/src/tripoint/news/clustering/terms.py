@@ -1,10 +1,12 @@
 """Reduces a headline to the terms by which it is compared."""
 
 import re
+from collections import Counter
+from collections.abc import Iterator
 from functools import cached_property
-from itertools import groupby
+from itertools import groupby, pairwise, product, takewhile
 
-from tripoint.geography.gazetteer import LocationKind
+from tripoint.geography.gazetteer import Location, LocationKind
 from tripoint.geography.mentions import find_mentions
 from tripoint.news.clustering.vocabulary import Claim, Word, load_vocabulary
 
@@ -23,7 +25,7 @@ class Terms:
         self._vocabulary = load_vocabulary(language)
         # A routine item has no tokens, so it matches nothing.
         is_routine = self._vocabulary.routine_pattern.search(headline.lower())
-        self._headline = "" if is_routine else headline
+        self._headline = "" if is_routine else self._vocabulary.framing_pattern.sub("", headline)
         self._mentions = find_mentions(self._headline)
         self._words = self._split_words()
         ordered_tokens = list({word.token: None for word in self._words if word.token})
@@ -45,26 +47,38 @@ class Terms:
         """Each location below the level of a country, and each country named or implied."""
         locations: set[LocationKey] = set()
         for mention in self._mentions:
-            if mention.kind not in (LocationKind.COUNTRY, LocationKind.DEMONYM):
+            if not mention.location.is_national:
                 locations.add((mention.kind, mention.name))
             if mention.country_code:
                 locations.add((LocationKind.COUNTRY, mention.country_code))
         return locations
 
     @cached_property
-    def claims(self) -> set[Claim]:
-        """The sides taken: a negation, one of two opposites, or who acted on whom."""
-        negated_tokens = self._find_negated_tokens()
-        claims = {(token, False) for token in negated_tokens} | {
-            (subject, side != (word.token in negated_tokens))
-            for word in self._words
-            for subject, side in word.claims
+    def claims(self) -> dict[str, str]:
+        """What is negated or speculative, which of two opposites holds, and who acted on whom."""
+        negated_tokens = self._find_tokens_after(self._vocabulary.negation_pattern)
+        speculative_tokens = self._find_tokens_after(self._vocabulary.speculation_pattern)
+        claims = {
+            *((token, "negated") for token in negated_tokens),
+            *((token, "speculative") for token in speculative_tokens - negated_tokens),
+            *self._list_word_claims(negated_tokens),
+            *self._list_actor_claims(),
         }
-        for actor, verb, target in zip(self._words, self._words[1:], self._words[2:], strict=False):
-            if verb.is_directed_verb and {actor.token, target.token} <= self.entity_tokens:
-                first, second = sorted([actor.token, target.token])
-                claims.add((f"{verb.token}:{first}:{second}", actor.token == first))
-        return {(subject, side) for subject, side in claims if (subject, not side) not in claims}
+        value_counts = Counter(subject for subject, _ in claims)
+        return {subject: value for subject, value in claims if value_counts[subject] == 1}
+
+    @cached_property
+    def outcome_tokens(self) -> frozenset[str]:
+        return self.tokens & self._vocabulary.outcome_tokens
+
+    @cached_property
+    def negative_tokens(self) -> frozenset[str]:
+        return self.tokens & self._vocabulary.negative_tokens
+
+    @cached_property
+    def capitalized_tokens(self) -> set[str]:
+        """The tokens that can be part of a name or a location."""
+        return {word.token for word in self._words if word.is_capitalized} | self.entity_tokens
 
     @cached_property
     def names(self) -> list[list[str]]:
@@ -84,24 +98,52 @@ class Terms:
         """The tokens of names and locations."""
         return {mention.name for mention in self._mentions}.union(*self.names)
 
+    @cached_property
+    def action_tokens(self) -> frozenset[str]:
+        """The tokens that say what happened. A first word just before a name is part of it."""
+        name_prefixes = {
+            word.token
+            for word, next_word in pairwise(self._words[:2])
+            if next_word.is_capitalized and next_word.token in self.entity_tokens
+        }
+        return self.tokens - self.entity_tokens - name_prefixes
+
     def find_context(self, name: list[str]) -> tuple[str, str]:
         """Return the tokens before and after `name`. Each is empty at an end of the headline."""
         tokens = ["", *(word.token for word in self._words if word.token), ""]
         return tokens[tokens.index(name[0]) - 1], tokens[tokens.index(name[-1]) + 1]
 
-    def get_side(self, subject: str) -> bool | None:
-        """Return the side taken on `subject`. A token that is not negated is affirmed."""
-        if (subject, False) in self.claims:
-            return False
-        return True if (subject, True) in self.claims or subject in self.tokens else None
+    def find_location(self, token: str) -> Location | None:
+        return next((item.location for item in self._mentions if item.name == token), None)
 
-    def _find_negated_tokens(self) -> set[str]:
+    def get_claim_value(self, subject: str) -> str | None:
+        """A token that is neither negated nor speculative is affirmed."""
+        return self.claims.get(subject, "affirmed" if subject in self.tokens else None)
+
+    def _list_word_claims(self, negated_tokens: set[str]) -> Iterator[Claim]:
+        """Apply a word to each token of its clause: in "rates cut as prices rise", prices rise."""
+        for _, words in groupby(self._words, key=lambda word: word.starts_clause):
+            clause = [word for word in words if word.token]
+            for word in clause:
+                claims = word.negated_claims if word.token in negated_tokens else word.claims
+                for (subject, value), other in product(claims, clause):
+                    yield f"{subject}:{other.token}", value
+
+    def _list_actor_claims(self) -> Iterator[Claim]:
+        """An ignored word ends the search for a target, because "by" would make it the actor."""
+        for index, (actor, verb) in enumerate(pairwise(self._words)):
+            if verb.is_directed_verb and actor.token in self.entity_tokens:
+                for target in takewhile(bool, (word.token for word in self._words[index + 2 :])):
+                    if target in self.entity_tokens:
+                        yield ":".join([verb.token, *sorted([actor.token, target])]), actor.token
+
+    def _find_tokens_after(self, pattern: re.Pattern[str]) -> set[str]:
         text = self._headline.lower()
-        negated_tokens: set[str] = set()
-        for match in self._vocabulary.negation_pattern.finditer(text):
+        tokens: set[str] = set()
+        for match in pattern.finditer(text):
             words = self._analyze_words(text[match.end() :])
-            negated_tokens.update([word.token for word in words if word.token][:1])
-        return negated_tokens
+            tokens.update([word.token for word in words if word.token][:1])
+        return tokens
 
     def _split_words(self) -> list[Word]:
         """A location is one word, and the same word for each of its aliases and demonyms."""
@@ -114,4 +156,5 @@ class Terms:
         return words + self._analyze_words(self._headline[position:])
 
     def _analyze_words(self, text: str) -> list[Word]:
-        return list(map(self._vocabulary.analyze_word, WORD_PATTERN.findall(text)))
+        words = WORD_PATTERN.findall(self._vocabulary.replace_phrases(text))
+        return list(map(self._vocabulary.analyze_word, words))

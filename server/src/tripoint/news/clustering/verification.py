@@ -9,30 +9,39 @@ from collections.abc import Sequence
 from dataclasses import replace
 from functools import cache
 from itertools import combinations
+from typing import NamedTuple
 from uuid import uuid4
 
 from tripoint.news.clustering.cluster import Cluster, Member
 from tripoint.news.clustering.conflicts import has_conflict
-from tripoint.news.clustering.index import MIN_CORPUS_SIZE, StoryIndex
-from tripoint.news.clustering.matching import MATCH_WINDOW
+from tripoint.news.clustering.index import StoryIndex
+from tripoint.news.clustering.matching import (
+    MATCH_WINDOW,
+    MIN_ACTION_TOKEN_COUNT,
+    count_shared_actions,
+    is_overlapping,
+)
 from tripoint.news.clustering.terms import Terms
 from tripoint.news.independence import get_publication_order, group_reprints
 
 MIN_SOURCE_COUNT = 3
 
-MIN_AGREEMENT = 0.3
-"""The IDF-weighted cosine of two plain reports that are published at the same time."""
 
-MIN_INDIRECT_AGREEMENT = 0.55
-"""Applies if one headline is no plain report, or if the two share only names and locations."""
+class MinAgreement(NamedTuple):
+    """The IDF-weighted cosine that a direct confirmation needs, and that any other pair needs."""
+
+    direct: float
+    indirect: float
+
+
+QUIET_MIN_AGREEMENT = MinAgreement(direct=0.28, indirect=0.35)
+BUSY_MIN_AGREEMENT = MinAgreement(direct=0.42, indirect=0.62)
+
+BUSY_CLUSTER_COUNT = 400
+"""From this size, an index holds several events for each name, and many agree by coincidence."""
 
 MAX_DELAY_PENALTY = 0.1
 """Added over MATCH_WINDOW, because a later headline is more often about a later event."""
-
-MAX_VOLUME_PENALTY = 0.1
-"""Added as the index grows to BUSY_CORPUS_SIZE, because more headlines agree by coincidence."""
-
-BUSY_CORPUS_SIZE = 4000
 
 ENTITY_WEIGHT = 2
 """A name or a location identifies an event better than another word of the same frequency."""
@@ -52,7 +61,7 @@ def verify_cluster(index: StoryIndex, cluster: Cluster) -> list[Cluster]:
     members = sorted(cluster.members, key=lambda member: get_publication_order(member.article))
     origins = list_origins(members)
     quorum = find_quorum(index, cluster, members, origins)
-    if not quorum:
+    if not quorum or not has_overlapping_sources(members):
         return [replace(cluster, quorum_ids=frozenset())]
     included, excluded = split_members(members, origins, quorum)
     quorum_ids = frozenset(members[position].article.id for position in quorum)
@@ -87,6 +96,15 @@ def find_quorum(
     return ()
 
 
+def has_overlapping_sources(members: Sequence[Member]) -> bool:
+    """Return whether the headlines of two owners reach MIN_OVERLAP on all of their tokens."""
+    return any(
+        left.article.owner_group != right.article.owner_group
+        and is_overlapping(left.terms.tokens, right.terms.tokens)
+        for left, right in combinations(members, 2)
+    )
+
+
 def split_members(
     members: Sequence[Member], origins: Sequence[Origin], quorum: tuple[int, ...]
 ) -> tuple[list[Member], list[Member]]:
@@ -102,22 +120,32 @@ def split_members(
     return included, excluded
 
 
-def is_same_event(index: StoryIndex, left: Member, right: Member) -> bool:
-    delay = abs(left.article.published_at - right.article.published_at)
-    if delay > MATCH_WINDOW:
+def is_same_event(index: StoryIndex, earlier: Member, later: Member) -> bool:
+    delay = later.article.published_at - earlier.article.published_at
+    if delay > MATCH_WINDOW or not count_shared_actions(earlier.terms, later.terms):
         return False
-    delay_penalty = MAX_DELAY_PENALTY * (delay / MATCH_WINDOW)
-    volume = (index.corpus_size - MIN_CORPUS_SIZE) / (BUSY_CORPUS_SIZE - MIN_CORPUS_SIZE)
-    threshold = get_min_agreement(left, right) + delay_penalty + MAX_VOLUME_PENALTY * min(volume, 1)
-    agreement = measure_agreement(index, left.terms, right.terms)
-    return agreement >= threshold and not has_conflict([left.terms], [right.terms])
+    threshold = get_min_agreement(index, earlier, later) + MAX_DELAY_PENALTY * (
+        delay / MATCH_WINDOW
+    )
+    agreement = measure_agreement(index, earlier.terms, later.terms)
+    return agreement >= threshold and not has_conflict([earlier.terms], [later.terms])
 
 
-def get_min_agreement(left: Member, right: Member) -> float:
-    entity_tokens = left.terms.entity_tokens | right.terms.entity_tokens
-    shared_action = (left.terms.tokens & right.terms.tokens) - entity_tokens
-    is_direct = shared_action and left.is_plain_report and right.is_plain_report
-    return MIN_AGREEMENT if is_direct else MIN_INDIRECT_AGREEMENT
+def get_min_agreement(index: StoryIndex, earlier: Member, later: Member) -> float:
+    if earlier.is_commentary or later.is_commentary:
+        return BUSY_MIN_AGREEMENT.indirect
+    is_busy = len(index.clusters) >= BUSY_CLUSTER_COUNT
+    minimum = BUSY_MIN_AGREEMENT if is_busy else QUIET_MIN_AGREEMENT
+    return minimum.direct if is_direct_confirmation(earlier, later) else minimum.indirect
+
+
+def is_direct_confirmation(earlier: Member, later: Member) -> bool:
+    """Return whether two plain reports share what happened, and not only to whom or where."""
+    if not (earlier.is_plain_report and later.is_plain_report):
+        return False
+    if outcome_tokens := later.terms.outcome_tokens:
+        return not outcome_tokens.isdisjoint(earlier.terms.tokens)
+    return count_shared_actions(earlier.terms, later.terms) >= MIN_ACTION_TOKEN_COUNT
 
 
 def measure_agreement(index: StoryIndex, left: Terms, right: Terms) -> float:

@@ -2,6 +2,7 @@
 
 import re
 import tomllib
+from collections import defaultdict
 from dataclasses import dataclass
 from functools import cache, lru_cache
 from importlib.resources import files
@@ -10,23 +11,30 @@ import simplemma
 from pydantic import BaseModel
 from Stemmer import Stemmer
 
-from tripoint.geography.words import normalize_word
+from tripoint.geography.words import is_common_word, normalize_word
 
 VOCABULARY_DIRECTORY = files("tripoint.news") / "data" / "vocabulary"
 MAX_CACHED_WORD_COUNT = 100_000
 
-Claim = tuple[str, bool]
-"""A subject and the side that a headline takes on it."""
+Claim = tuple[str, str]
+"""A subject and its value. Two headlines conflict if they give one subject different values."""
 
 
 class WordLists(BaseModel, extra="forbid"):
     ignored_words: str
+    clause_words: str = ""
+    phrases: dict[str, str] = {}
     synonyms: list[str] = []
-    opposites: list[tuple[str, str]]
+    opposites: list[list[str]]
+    exclusive_words: list[str] = []
     directed_verbs: str = ""
+    outcome_words: str = ""
+    negative_words: str = ""
     ambiguous_names: str = ""
     capitalized_words: str = ""
+    framing_patterns: list[str] = []
     negation_patterns: list[str]
+    speculation_patterns: list[str]
     denial_patterns: list[str]
     commentary_patterns: list[str]
     routine_patterns: list[str]
@@ -37,7 +45,9 @@ class Word:
     token: str
     """Empty for a word that says nothing about the event."""
     claims: tuple[Claim, ...] = ()
+    negated_claims: tuple[Claim, ...] = ()
     is_directed_verb: bool = False
+    starts_clause: bool = False
     is_lowercase: bool = False
     is_capitalized: bool = False
     is_name: bool = False
@@ -49,43 +59,62 @@ class Vocabulary:
         self._language = language
         self._ignored_lemmas = set(map(self._find_lemma, lists.ignored_words.split()))
         self._directed_stems = set(self._list_stems(lists.directed_verbs))
+        self._clause_words = set(lists.clause_words.split())
         self._ambiguous_names = set(lists.ambiguous_names.split())
         self._capitalized_words = set(lists.capitalized_words.split())
         self._synonyms = {
             stem: stems[0] for stems in map(self._list_stems, lists.synonyms) for stem in stems
         }
-        self._claims: dict[str, set[Claim]] = {}
-        for index, sides in enumerate(lists.opposites):
-            for side, words in zip((True, False), sides, strict=True):
-                for stem in self._list_stems(words):
-                    self._claims.setdefault(stem, set()).add((f"opposites:{index}", side))
+        self.outcome_tokens = set(self._list_tokens(lists.outcome_words))
+        self.negative_tokens = set(self._list_tokens(lists.negative_words))
+        self._claims: dict[str, list[Claim]] = defaultdict(list)
+        self._negated_claims: dict[str, list[Claim]] = defaultdict(list)
+        self._index_claims(lists)
+        self._phrase_pattern = compile_alternatives(
+            [f"(?P<{word}>(?i:{pattern}))" for word, pattern in lists.phrases.items()]
+        )
+        self.framing_pattern = re.compile("|".join(lists.framing_patterns), re.IGNORECASE)
         self.negation_pattern = compile_alternatives(lists.negation_patterns)
+        self.speculation_pattern = compile_alternatives(lists.speculation_patterns)
         self.denial_pattern = compile_alternatives(lists.denial_patterns)
         self.commentary_pattern = compile_alternatives(lists.commentary_patterns)
         self.routine_pattern = compile_alternatives(lists.routine_patterns)
         self.analyze_word = lru_cache(maxsize=MAX_CACHED_WORD_COUNT)(self._analyze_word)
 
+    def replace_phrases(self, text: str) -> str:
+        """Replace each phrase with its one-word equivalent: "turns down" gives "reject"."""
+        return self._phrase_pattern.sub(get_phrase_word, text)
+
+    def _index_claims(self, lists: WordLists) -> None:
+        for index, sides in enumerate(lists.opposites):
+            for side in sides:
+                opposite_side = next(other for other in sides if other != side)
+                for stem in self._list_stems(side):
+                    self._claims[stem].append((f"opposites:{index}", side))
+                    self._negated_claims[stem].append((f"opposites:{index}", opposite_side))
+        for index, words in enumerate(lists.exclusive_words):
+            for token in self._list_tokens(words):
+                stems = {stem for stem, synonym in self._synonyms.items() if synonym == token}
+                for stem in stems | {token}:
+                    self._claims[stem].append((f"exclusive:{index}", token))
+
     def _analyze_word(self, text: str) -> Word:
         # The points of an initialism are optional, unlike a decimal point.
         word = text if text[0].isdigit() else text.replace(".", "").lower()
         if self._find_lemma(word) in self._ignored_lemmas:
-            return Word("")
+            return Word("", starts_clause=word in self._clause_words)
         stem = self._find_stem(word)
         is_capitalized = text[0].isupper() and word not in self._capitalized_words
+        can_be_name = word in self._ambiguous_names or not is_common_word(word, self._language)
+        token = self._synonyms.get(stem, stem)
         return Word(
-            token=self._synonyms.get(stem, stem),
+            token=token,
             claims=tuple(self._claims.get(stem, ())),
+            negated_claims=tuple(self._negated_claims.get(stem, ())),
             is_directed_verb=stem in self._directed_stems,
             is_lowercase=text.islower(),
             is_capitalized=is_capitalized,
-            is_name=is_capitalized and not self._is_common_word(word),
-        )
-
-    def _is_common_word(self, word: str) -> bool:
-        return (
-            word not in self._ambiguous_names
-            and simplemma.is_known(word, self._language)
-            and simplemma.lemmatize(word, self._language).islower()
+            is_name=is_capitalized and can_be_name,
         )
 
     def _find_lemma(self, word: str) -> str:
@@ -98,6 +127,15 @@ class Vocabulary:
 
     def _list_stems(self, words: str) -> list[str]:
         return [self._find_stem(word) for word in words.split()]
+
+    def _list_tokens(self, words: str) -> list[str]:
+        return [self._synonyms.get(stem, stem) for stem in self._list_stems(words)]
+
+
+def get_phrase_word(match: re.Match[str]) -> str:
+    """Keep an initial capital, because one lower-case word makes a headline sentence case."""
+    word = match.lastgroup or ""
+    return word.capitalize() if match[0][:1].isupper() else word
 
 
 def compile_alternatives(patterns: list[str]) -> re.Pattern[str]:

@@ -632,6 +632,7 @@ def upgrade() -> None:
                 "same_owner",
                 "same_wire",
                 "same_text",
+                "related",
                 name="duplicatereason",
                 native_enum=False,
                 length=32,

@@ -1,7 +1,7 @@
 /** Adjacent [n] markers, with the space before them and the punctuation after them. */
 const CITATION_GROUP_PATTERN = /((?: ?\[\d{1,4}\])+[.,;:]?)/;
 
-export interface CitationGroup {
+interface CitationGroup {
   citationNumbers: number[];
   punctuation: string;
 }

@@ -1,18 +1,21 @@
 import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { LockedBriefs } from '@/components/briefs/LockedBriefs';
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
+import { UnavailableScreen } from '@/components/states/UnavailableScreen';
 import { useBrief } from '@/hooks/briefs/queries';
 import { useIsPremium } from '@/hooks/useIsPremium';
 import type { RootScreenProps } from '@/lib/routes';
 import { markBriefRead } from '@/state/readBriefs';
 
 import { BriefContent } from './brief/BriefContent';
-import { UnavailableBrief } from './brief/UnavailableBrief';
+import { BriefSkeleton } from './brief/BriefSkeleton';
 
-export function BriefScreen({ route }: RootScreenProps<'Brief'>): ReactNode {
+export function BriefScreen({ navigation, route }: RootScreenProps<'Brief'>): ReactNode {
+  const { t } = useTranslation('briefs');
   const { briefId } = route.params;
   const isPremium = useIsPremium();
   const query = useBrief(briefId);
@@ -30,12 +33,26 @@ export function BriefScreen({ route }: RootScreenProps<'Brief'>): ReactNode {
       </Screen>
     );
   }
+  if (isPremium && (query.isError || query.isPaused)) {
+    return (
+      <UnavailableScreen
+        query={query}
+        notFoundState={{
+          icon: 'text-box-remove-outline',
+          title: t('brief.missingTitle'),
+          message: t('brief.missingMessage'),
+          action: {
+            title: t('brief.showLatest'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Briefs' }),
+          },
+        }}
+      />
+    );
+  }
   return (
     <Screen>
       <NavigationBar />
-      <ScrollContent>
-        {isPremium ? <UnavailableBrief query={query} /> : <LockedBriefs />}
-      </ScrollContent>
+      <ScrollContent>{isPremium ? <BriefSkeleton /> : <LockedBriefs />}</ScrollContent>
     </Screen>
   );
 }

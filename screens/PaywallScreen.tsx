@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { IconButton } from '@/components/ui/IconButton';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useEntitlement } from '@/hooks/billing/useEntitlement';
 import type { RootScreenProps } from '@/lib/routes';
 import { SPACING } from '@/lib/theme';
@@ -18,6 +19,7 @@ import { useCloseOnUnlock } from './paywall/useCloseOnUnlock';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const entitlement = useEntitlement();
   const [initialPlan] = useState(entitlement?.source);
   // After a first purchase the offer stays as it is while the screen slides away.
@@ -27,6 +29,9 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   function closePaywall(): void {
     navigation.goBack();
   }
+
+  // With large text the footer scrolls, since it would otherwise cover the plans and their terms.
+  const footer = <CheckoutFooter checkout={checkout} onClose={closePaywall} />;
 
   return (
     <Screen>
@@ -38,16 +43,19 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           onPress={closePaywall}
           style={styles.closeButton}
         />
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <PaywallHeader
-            featureName={route.params?.featureName}
-            isPremium={checkout.currentPlan !== null}
-          />
-          <BenefitList />
-          <PlanList checkout={checkout} />
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
+          <View style={styles.content}>
+            <PaywallHeader
+              featureName={route.params?.featureName}
+              isPremium={checkout.currentPlan !== null}
+            />
+            <BenefitList />
+            <PlanList checkout={checkout} />
+          </View>
+          {hasLargeText && footer}
         </ScrollView>
       </View>
-      <CheckoutFooter checkout={checkout} onClose={closePaywall} />
+      {!hasLargeText && footer}
     </Screen>
   );
 }
@@ -55,6 +63,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 const styles = StyleSheet.create({
   body: { flex: 1 },
   closeButton: { position: 'absolute', top: SPACING.sm, right: SPACING.lg, zIndex: 1 },
+  page: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     gap: 20,

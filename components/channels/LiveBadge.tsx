@@ -11,7 +11,7 @@ export function LiveBadge(): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.badge}>
-      <AppText variant="sectionLabel" color="onFill">
+      <AppText variant="sectionLabel" color="onFill" maxFontSizeMultiplier={1.3} numberOfLines={1}>
         {t('live')}
       </AppText>
     </View>

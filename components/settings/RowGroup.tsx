@@ -3,7 +3,7 @@ import { StyleSheet, type ViewProps } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 
-/** A card around rows that bring their own padding. */
+/** A card around rows that have their own padding. */
 export function RowGroup({ style, ...props }: ViewProps): ReactNode {
   return <Card style={[styles.group, style]} {...props} />;
 }

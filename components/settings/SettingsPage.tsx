@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NavigationBar } from '@/components/layout/NavigationBar';
+import { CollapsingTitleLayout } from '@/components/layout/CollapsingTitleLayout';
 import { Screen } from '@/components/layout/Screen';
-import { ScrollContent } from '@/components/layout/ScrollContent';
-import { useIsScrolledPast } from '@/components/layout/useIsScrolledPast';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/lib/theme';
-
-/** The scroll offset past which the navigation bar shows the title instead. */
-const TITLE_BOTTOM = 36;
 
 interface SettingsPageProps {
   title: string;
@@ -19,16 +14,14 @@ interface SettingsPageProps {
 }
 
 export function SettingsPage({ title, children, footer }: SettingsPageProps): ReactNode {
-  const [isTitleHidden, handleScroll] = useIsScrolledPast(TITLE_BOTTOM);
   return (
     <Screen>
-      <NavigationBar title={isTitleHidden ? title : undefined} />
-      <ScrollContent scrollEventThrottle={16} onScroll={handleScroll}>
+      <CollapsingTitleLayout title={title}>
         <AppText role="heading" variant="pageTitle" style={styles.title}>
           {title}
         </AppText>
         {children}
-      </ScrollContent>
+      </CollapsingTitleLayout>
       {footer}
     </Screen>
   );

@@ -1,12 +1,13 @@
+import { makeStyles } from '@rneui/themed';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ModalSheet } from '@/components/layout/ModalSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/contexts/ServicesContext';
 import type { TranslatableTexts } from '@/hooks/translation/useTranslatableTexts';
+import { applyOpacity } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
 
 import { ModelPrompt } from './ModelPrompt';
@@ -19,6 +20,7 @@ interface TranslateButtonProps {
 /** Switches between original and translation, and offers the model if it is missing. */
 export function TranslateButton({ translation, appearance }: TranslateButtonProps): ReactNode {
   const { t } = useTranslation('translation');
+  const styles = useStyles();
   const { provider } = useServices().translator;
   const { pair, status, setIsRequested } = translation;
 
@@ -39,12 +41,13 @@ export function TranslateButton({ translation, appearance }: TranslateButtonProp
     <>
       {appearance === 'icon' ? (
         <IconButton
-          icon={isTranslated ? 'translate-off' : 'translate'}
+          icon="translate"
           color={isTranslated ? 'accentText' : 'textPrimary'}
           label={label}
           aria-busy={isPending}
           disabled={isPending}
           onPress={toggleTranslation}
+          style={isTranslated && styles.activeIconButton}
         />
       ) : (
         <Button
@@ -67,6 +70,10 @@ export function TranslateButton({ translation, appearance }: TranslateButtonProp
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
+  activeIconButton: {
+    borderColor: colors.accentText,
+    backgroundColor: applyOpacity(colors.accentText),
+  },
   textButton: { alignSelf: 'flex-start' },
-});
+}));

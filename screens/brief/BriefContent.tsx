@@ -5,9 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { BriefDetail, StorySummary } from '@/adapters/api/generated';
 import { BriefNotice } from '@/components/briefs/BriefNotice';
-import { NavigationBar } from '@/components/layout/NavigationBar';
-import { ScrollContent } from '@/components/layout/ScrollContent';
-import { useIsScrolledPast } from '@/components/layout/useIsScrolledPast';
+import { CollapsingTitleLayout } from '@/components/layout/CollapsingTitleLayout';
 import { StoryRow } from '@/components/news/StoryRow';
 import type { QueryStatus } from '@/components/states/QueryContent';
 import { StaleBanner } from '@/components/states/StaleBanner';
@@ -28,9 +26,6 @@ import { EarlierEditions } from './EarlierEditions';
 import { EditionLink } from './EditionLink';
 import { ShareBriefButton } from './ShareBriefButton';
 
-/** The scroll offset past which the navigation bar shows the title instead. */
-const TITLE_BOTTOM = 60;
-
 interface BriefContentProps {
   brief: BriefDetail;
   query: QueryStatus;
@@ -42,7 +37,6 @@ export function BriefContent({ brief, query }: BriefContentProps): ReactNode {
   const refreshControl = usePullToRefresh(query.refetch);
   const sectionTexts = BRIEF_SECTIONS.map((name) => brief[name]);
   const translation = useTranslatableTexts(sectionTexts, GENERATED_TEXT_LANGUAGE);
-  const [isTitleHidden, handleScroll] = useIsScrolledPast(TITLE_BOTTOM);
   const isWritten = brief.status === 'written';
 
   const openStory = useCallback(
@@ -62,51 +56,45 @@ export function BriefContent({ brief, query }: BriefContentProps): ReactNode {
   );
 
   return (
-    <>
-      <NavigationBar
-        title={isTitleHidden ? t(`common:regions.${brief.regionId}`) : undefined}
-        actions={isWritten && actions}
-      />
-      <ScrollContent
-        refreshControl={refreshControl}
-        scrollEventThrottle={16}
-        onScroll={handleScroll}
-      >
-        <StaleBanner query={query} style={styles.banner} />
-        <BriefHeader brief={brief} />
-        {(!isWritten || brief.hasOutage) && (
-          <Card style={styles.notice}>
-            <BriefNotice status={brief.hasOutage ? 'outage' : 'quiet'} kind={brief.kind} />
-          </Card>
-        )}
-        {isWritten &&
-          BRIEF_SECTIONS.map((name, index) => (
-            <BriefSection
-              key={name}
-              name={name}
-              markdown={translation.texts[index] ?? brief[name]}
-              citations={citations}
-            />
-          ))}
-        <TranslationNotice language={GENERATED_TEXT_LANGUAGE} style={styles.notice} />
-        {brief.weeklyDigest && (
-          <View style={styles.notice}>
-            <EditionLink brief={brief.weeklyDigest} />
-          </View>
-        )}
-        <RowSection title={isWritten ? t('brief.citedStories') : t('brief.verifiedStories')}>
-          {brief.citedStories.map((item) => (
-            <CitedStoryRow key={item.citationNumber} {...item} onPress={openStory} />
-          ))}
-        </RowSection>
-        <RowSection title={t('brief.verifiedSince')}>
-          {brief.storiesSince.map((story) => (
-            <StoryRow key={story.id} story={story} onPress={openStory} />
-          ))}
-        </RowSection>
-        <EarlierEditions brief={brief} />
-      </ScrollContent>
-    </>
+    <CollapsingTitleLayout
+      title={t(`common:regions.${brief.regionId}`)}
+      actions={isWritten && actions}
+      refreshControl={refreshControl}
+    >
+      <StaleBanner query={query} style={styles.banner} />
+      <BriefHeader brief={brief} />
+      {(!isWritten || brief.hasOutage) && (
+        <Card style={styles.notice}>
+          <BriefNotice status={brief.hasOutage ? 'outage' : 'quiet'} kind={brief.kind} />
+        </Card>
+      )}
+      {isWritten &&
+        BRIEF_SECTIONS.map((name, index) => (
+          <BriefSection
+            key={name}
+            name={name}
+            markdown={translation.texts[index] ?? brief[name]}
+            citations={citations}
+          />
+        ))}
+      <TranslationNotice language={GENERATED_TEXT_LANGUAGE} style={styles.notice} />
+      {brief.weeklyDigest && (
+        <View style={styles.notice}>
+          <EditionLink brief={brief.weeklyDigest} />
+        </View>
+      )}
+      <RowSection title={isWritten ? t('brief.citedStories') : t('brief.verifiedStories')}>
+        {brief.citedStories.map((item) => (
+          <CitedStoryRow key={item.citationNumber} {...item} onPress={openStory} />
+        ))}
+      </RowSection>
+      <RowSection title={t('brief.verifiedSince')}>
+        {brief.storiesSince.map((story) => (
+          <StoryRow key={story.id} story={story} onPress={openStory} />
+        ))}
+      </RowSection>
+      <EarlierEditions brief={brief} />
+    </CollapsingTitleLayout>
   );
 }
 

@@ -2,36 +2,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BriefDetail } from '@/adapters/api/generated';
-import { IconButton } from '@/components/ui/IconButton';
-import { useServices } from '@/contexts/ServicesContext';
+import { ShareButton } from '@/components/layout/ShareButton';
 import { BRIEF_SECTIONS, convertToPlainText } from '@/domain/briefs';
 import { useEditionDate } from '@/hooks/briefs/useEditionDate';
 import { joinDetails } from '@/lib/formatters';
 
 export function ShareBriefButton({ brief }: { brief: BriefDetail }): ReactNode {
   const { t } = useTranslation(['briefs', 'common']);
-  const { system } = useServices();
   const { longDate } = useEditionDate(brief);
 
-  function shareBrief(): void {
-    const references = brief.citedStories.map(
-      ({ citationNumber, story }) =>
-        `[${citationNumber}] ${story.headline} (${t('common:sourceCount', { count: story.sourceCount })})`,
-    );
-    const paragraphs = [
-      joinDetails([t(`common:regions.${brief.regionId}`), t(`kind.${brief.kind}`), longDate]),
-      ...BRIEF_SECTIONS.map((name) => `${t(`brief.${name}`)}\n${convertToPlainText(brief[name])}`),
-      references.join('\n'),
-      joinDetails(['Tripoint', t(`common:origin.${brief.origin}`)]),
-    ];
-    void system.shareText(paragraphs.join('\n\n'));
-  }
-
-  return (
-    <IconButton
-      icon="share-variant-outline"
-      label={t('common:actions.share')}
-      onPress={shareBrief}
-    />
+  const references = brief.citedStories.map(
+    ({ citationNumber, story }) =>
+      `[${citationNumber}] ${story.headline} (${t('common:sourceCount', { count: story.sourceCount })})`,
   );
+  const paragraphs = [
+    joinDetails([t(`common:regions.${brief.regionId}`), t(`kind.${brief.kind}`), longDate]),
+    ...BRIEF_SECTIONS.map((name) => `${t(`brief.${name}`)}\n${convertToPlainText(brief[name])}`),
+    references.join('\n'),
+    joinDetails(['Tripoint', t(`common:origin.${brief.origin}`)]),
+  ];
+  return <ShareButton message={paragraphs.join('\n\n')} />;
 }

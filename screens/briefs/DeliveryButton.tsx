@@ -46,7 +46,7 @@ export function DeliveryButton({ follow, onPress }: DeliveryButtonProps): ReactN
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

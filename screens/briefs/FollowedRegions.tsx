@@ -22,7 +22,7 @@ export function FollowedRegions({ follows }: { follows: Follow[] }): ReactNode {
   const query = useRegions();
   const isPremium = useIsPremium();
   const refreshControl = usePullToRefresh(query.refetch);
-  // The region outlasts `isOpen`, so that the sheet keeps its title while it closes.
+  // `regionId` stays set after `isOpen` turns false, so the closing sheet keeps its title.
   const [sheet, setSheet] = useState<{ regionId: RegionId; isOpen: boolean }>();
 
   return (

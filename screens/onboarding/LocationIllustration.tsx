@@ -8,7 +8,7 @@ import { applyOpacity, RADII, SPACING } from '@/lib/theme';
 
 const RING_HEIGHTS = ['90%', '66%', '44%'] as const;
 
-/** The map's locate button, radiating over the world. It takes the height that its parent has left. */
+/** The locate button inside concentric rings over a world map. It fills the remaining height. */
 export function LocationIllustration(): ReactNode {
   const styles = useStyles();
   return (

@@ -6,6 +6,7 @@ import { PageHeading } from '@/components/layout/PageHeading';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { IconBadge } from '@/components/ui/IconBadge';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import type { IconName } from '@/lib/icons';
 import { SPACING } from '@/lib/theme';
@@ -17,15 +18,16 @@ interface SignInLayoutProps {
   children: ReactNode;
 }
 
-/** The layout of both sign-in steps. A short phone omits the icon, to leave room for the keyboard. */
+/** The layout of both sign-in steps. It omits the icon where the keyboard would cover the field. */
 export function SignInLayout({ icon, title, message, children }: SignInLayoutProps): ReactNode {
   const isTallWindow = useIsTallWindow();
+  const hasLargeText = useHasLargeText();
   return (
     <Screen>
       <NavigationBar />
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <ScrollContent contentContainerStyle={styles.content}>
-          {isTallWindow && <IconBadge icon={icon} size={56} />}
+          {isTallWindow && !hasLargeText && <IconBadge icon={icon} size={56} />}
           <PageHeading title={title} message={message} />
           {children}
         </ScrollContent>

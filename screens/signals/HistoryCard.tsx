@@ -22,7 +22,7 @@ interface HistoryCardProps {
   defaultHour: number;
 }
 
-/** Charts one hour of the day at a time, because a dinner rush is no measure for 02:00. */
+/** Charts one hour of the day at a time, because levels of different hours are not comparable. */
 export function HistoryCard({ allSeries, defaultHour }: HistoryCardProps): ReactNode {
   const { t } = useTranslation('signals');
   const styles = useStyles();

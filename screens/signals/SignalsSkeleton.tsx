@@ -7,13 +7,13 @@ import { SPACING } from '@/lib/theme';
 
 export function SignalsSkeleton(): ReactNode {
   return (
-    <Skeleton style={styles.stack}>
-      <Card style={styles.stack}>
+    <Skeleton style={styles.column}>
+      <Card style={styles.column}>
         <SkeletonBlock width="70%" height={40} />
         <SkeletonBlock width={110} height={58} />
         <SkeletonBlock height={14} />
       </Card>
-      <Card style={styles.stack}>
+      <Card style={styles.column}>
         <SkeletonBlock width="40%" height={36} />
         <SkeletonBlock height={208} />
       </Card>
@@ -21,4 +21,4 @@ export function SignalsSkeleton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: SPACING.md } });
+const styles = StyleSheet.create({ column: { gap: SPACING.md } });

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime
+from itertools import groupby
 from typing import Any, NamedTuple
 
 from pydantic_core import from_json
@@ -11,7 +12,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.geography.regions import RegionId
 from tripoint.layers.definitions import LayerId
-from tripoint.layers.records import group_items
 from tripoint.layers.schemas import FeatureProperties, MapFeature
 from tripoint.layers.severity import Severity, get_highest_severity, get_severity_rank
 from tripoint.layers.tables import StoredFeature
@@ -99,8 +99,11 @@ async def list_region_features(
 
 
 def build_map_features(rows: Iterable[FeatureSummary]) -> Iterator[MapFeature]:
-    """Order by grid cell: neighbours share names and digits, so the response compresses better."""
-    groups = group_items(rows, lambda row: row.id).values()
+    """Order by grid cell: neighbours share names and digits, so the response compresses better.
+
+    `rows` must be ordered by id.
+    """
+    groups = (tuple(group) for _, group in groupby(rows, lambda row: row.id))
     yield from map(build_map_feature, sorted(groups, key=get_grid_cell))
 
 

@@ -65,8 +65,8 @@ async def list_features(
         now = context.services.clock.now()
         async with context.begin_transaction() as session:
             groups = [await list_layer_features(session, layer_id, now) for layer_id in layer_ids]
-        features = await asyncio.to_thread(serialize_models, chain.from_iterable(groups))
-        return b'{"type":"FeatureCollection","features":%b}' % features
+        prefix = b'{"type":"FeatureCollection","features":['
+        return await asyncio.to_thread(serialize_models, prefix, chain.from_iterable(groups), b"]}")
 
     topics = [get_layer_topic(layer_id) for layer_id in layer_ids]
     key = ("features", *layer_ids)
@@ -114,7 +114,7 @@ async def list_aircraft(
         now = context.services.clock.now()
         async with context.begin_transaction() as session:
             items = await load_aircraft(session, box, now, is_premium=viewer.is_premium)
-        return b'{"items":%b}' % await asyncio.to_thread(serialize_models, items)
+        return await asyncio.to_thread(serialize_models, b'{"items":[', items, b"]}")
 
     return await serve_cached_response(
         request,

@@ -3,6 +3,7 @@
 import asyncio
 import gzip
 import hashlib
+import io
 from collections.abc import Awaitable, Callable, Collection, Hashable, Iterable
 from dataclasses import dataclass
 from datetime import timedelta
@@ -32,12 +33,14 @@ class CompressedBody:
         return len(self.content)
 
 
-def serialize_models(models: Iterable[BaseModel]) -> bytes:
-    """Return a JSON array. Given a generator, only one model is in memory at a time."""
-    items = bytearray()
-    for model in models:
-        items += (b"," if items else b"") + model.model_dump_json().encode()
-    return b"".join([b"[", items, b"]"])
+def serialize_models(prefix: bytes, models: Iterable[BaseModel], suffix: bytes) -> bytes:
+    """Join the JSON of `models` with commas. Of a generator, one model is in memory at a time."""
+    output = io.BytesIO()
+    output.write(prefix)
+    for index, model in enumerate(models):
+        output.write((b"," if index else b"") + model.model_dump_json().encode())
+    output.write(suffix)
+    return output.getvalue()
 
 
 def compress_body(body: BaseModel | bytes) -> CompressedBody:

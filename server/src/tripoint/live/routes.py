@@ -1,29 +1,29 @@
 """The /live WebSocket, which sends `{"topics": [...]}` whenever data changes."""
 
-import asyncio
 from contextlib import suppress
+from functools import partial
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from starlette.websockets import WebSocketDisconnected
 
-from tripoint.dependencies import ContextDependency
-from tripoint.live.broadcaster import Subscription, get_broadcaster
+from tripoint.dependencies import get_context
+from tripoint.live.broadcaster import get_broadcaster
 
 router = APIRouter()
 
 
-@router.websocket("/live")
-async def stream_changes(websocket: WebSocket, context: ContextDependency) -> None:
-    with get_broadcaster(context).open_subscription() as subscription:
-        await websocket.accept()
-        sender = asyncio.create_task(send_topics(websocket, subscription))
-        try:
-            # Clients send nothing, so the first message is the disconnection.
-            await websocket.receive()
-        finally:
-            sender.cancel()
+async def stream_changes(websocket: WebSocket) -> None:
+    broadcaster = get_broadcaster(await get_context(websocket))
+    await websocket.accept()
+    with broadcaster.open_subscription(partial(send_topics, websocket)):
+        # Clients send nothing, so the first message is the disconnection.
+        await websocket.receive()
 
 
-async def send_topics(websocket: WebSocket, subscription: Subscription) -> None:
-    with suppress(WebSocketDisconnect):
-        while True:
-            await websocket.send_json({"topics": await subscription.receive_topics()})
+async def send_topics(websocket: WebSocket, topics: list[str]) -> None:
+    with suppress(WebSocketDisconnect, WebSocketDisconnected):
+        await websocket.send_json({"topics": topics})
+
+
+# The @router.websocket decorator would keep its dependency machinery alive for each open socket.
+router.add_websocket_route("/live", stream_changes)

@@ -4,11 +4,11 @@ from collections.abc import Iterator
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement
+from pydantic_core import from_json
+from sqlalchemy import ColumnElement, Text, cast, null
 from sqlalchemy.orm import defer
 from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
 from tripoint.geography.geometry import build_point
 from tripoint.layers.aircraft.bounding_box import BoundingBox
@@ -20,6 +20,8 @@ from tripoint.layers.tables import TrackedAircraft
 
 AIRCRAFT_LIFETIME = timedelta(minutes=5)
 """An aircraft is dropped this long after its last position."""
+
+TRACK_COLUMN: Any = TrackedAircraft.track
 
 
 def is_aircraft_current(now: datetime) -> ColumnElement[bool]:
@@ -35,29 +37,27 @@ async def load_aircraft(
 ) -> Iterator[Aircraft]:
     longitude = col(TrackedAircraft.lon)
     join_conditions = and_ if box.west <= box.east else or_
-    statement = select_aircraft(now, includes_track=is_premium).where(
+    # As text, a track takes a fraction of the memory and is not parsed on the event loop.
+    track_json = cast(TRACK_COLUMN if is_premium else null(), Text)
+    statement = select(TrackedAircraft, track_json).where(
+        is_aircraft_current(now),
         col(TrackedAircraft.lat).between(box.south, box.north),
         join_conditions(longitude >= box.west, longitude <= box.east),
     )
-    rows = (await session.exec(statement)).all()
-    return (build_aircraft(row, is_premium=is_premium) for row in rows)
+    rows = await session.exec(statement.options(defer(TRACK_COLUMN)).order_by(TrackedAircraft.id))
+    return (build_aircraft(*row) for row in rows.all())
 
 
-def select_aircraft(now: datetime, *, includes_track: bool) -> SelectOfScalar[TrackedAircraft]:
-    statement = select(TrackedAircraft).where(is_aircraft_current(now)).order_by(TrackedAircraft.id)
-    track_column: Any = TrackedAircraft.track
-    return statement if includes_track else statement.options(defer(track_column))
-
-
-def build_aircraft(row: TrackedAircraft, *, is_premium: bool) -> Aircraft:
+def build_aircraft(row: TrackedAircraft, track_json: str | None) -> Aircraft:
+    """Without `track_json`, the result has none of the Premium details."""
     aircraft = Aircraft.model_validate(row)
-    if is_premium:
+    if track_json is not None:
         aircraft.details = AircraftDetails(
             type=row.type,
             type_name=TYPE_NAMES.get(row.type or ""),
             registration=row.registration,
             speed_kt=row.speed_kt,
-            track=row.track,
+            track=from_json(track_json),
         )
     return aircraft
 
@@ -65,7 +65,8 @@ def build_aircraft(row: TrackedAircraft, *, is_premium: bool) -> Aircraft:
 async def list_aircraft_features(
     session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
 ) -> Iterator[MapFeature]:
-    rows = await session.exec(select_aircraft(now, includes_track=False).where(*conditions))
+    statement = select(TrackedAircraft).where(is_aircraft_current(now), *conditions)
+    rows = await session.exec(statement.options(defer(TRACK_COLUMN)).order_by(TrackedAircraft.id))
     return (
         MapFeature(
             geometry=build_point(aircraft.lon, aircraft.lat),

@@ -14,6 +14,7 @@ from schemathesis.specs.openapi.checks import response_schema_conformance, statu
 
 from tests.support.seeding import seed_database
 from tests.support.server import serve_on_loopback
+from tests.support.sign_in import EMAIL
 from tests.support.sources import serve_all_sources
 from tests.support.users import create_user
 
@@ -58,10 +59,13 @@ def check_operation(operation, base_url, headers, seeded_ids):
         deadline=None,
         suppress_health_check=list(hypothesis.HealthCheck),
     )
-    @hypothesis.given(case=cases, uses_generated_id=st.booleans())
-    def check_case(case, uses_generated_id):
-        if seeded_id and not uses_generated_id:
+    @hypothesis.given(case=cases, keeps_generated_values=st.booleans())
+    def check_case(case, keeps_generated_values):
+        if seeded_id and not keeps_generated_values:
             case.path_parameters["id"] = str(seeded_id)
+        # The schema describes an email address as any string.
+        if isinstance(case.body, dict) and "email" in case.body and not keeps_generated_values:
+            case.body["email"] = EMAIL
         case.call_and_validate(base_url=base_url, headers=headers, checks=CHECKS)
 
     check_case()

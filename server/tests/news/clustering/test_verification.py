@@ -8,7 +8,7 @@ from tests.support.articles import (
     build_test_articles,
     cluster_articles,
 )
-from tripoint.news.clustering.verification import BUSY_CLUSTER_COUNT
+from tripoint.news.clustering.thresholds import BUSY_CLUSTER_COUNT
 
 LOOSE_TITLE = (
     "Lombok ferry sinking: grieving relatives blame operator, inspectors, harbour rules, greed"

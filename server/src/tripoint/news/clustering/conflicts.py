@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 
 from tripoint.geography.gazetteer import LocationKind
-from tripoint.news.clustering.terms import LocationKey, Terms
+from tripoint.news.clustering.terms import Terms
 
 MIN_CONTRADICTING_SHARE = 0.25
 """At or below this share of a story's headlines, a location or an opposite is a side issue."""

@@ -7,6 +7,7 @@ from tripoint.news.clustering.cluster import Cluster, Member
 from tripoint.news.clustering.conflicts import has_conflict
 from tripoint.news.clustering.index import StoryIndex
 from tripoint.news.clustering.terms import Terms
+from tripoint.news.clustering.thresholds import get_thresholds
 
 MATCH_WINDOW = timedelta(hours=24)
 """The longest time between a headline and the headline that it matches."""
@@ -23,24 +24,19 @@ MIN_SHARED_TOKEN_COUNT = 3
 MIN_ACTION_TOKEN_COUNT = 2
 """Names and one other word, such as "talks" or "primary", describe a topic and not an event."""
 
-MIN_MATCH_COSINE = 0.3
-"""Rejects a headline that resembles only an outlying member of the story."""
-
-MIN_MERGE_COSINE = 0.3
-"""Keeps apart two stories that have only one bridging headline in common."""
-
 MIN_VERIFIED_MERGE_COSINE = 0.5
 """Averaging makes the centroids of large stories on one topic alike, so they need more."""
 
 
 def find_matches(index: StoryIndex, incoming: Cluster) -> list[Cluster]:
     """Return the clusters that the one article of `incoming` matches, the most similar first."""
+    min_cosine = get_thresholds(index).match_cosine
     scores = {
         cluster: cosine
         for cluster in index.find_candidates(incoming.token_counts, MIN_SHARED_TOKEN_COUNT)
         if is_concurrent(incoming, cluster)
         and any(is_similar(incoming.members[0], member) for member in cluster.members)
-        and (cosine := compute_cosine(index, incoming, cluster)) >= MIN_MATCH_COSINE
+        and (cosine := compute_cosine(index, incoming, cluster)) >= min_cosine
         and is_compatible(incoming, cluster)
     }
     return sorted(scores, key=lambda cluster: (-scores[cluster], cluster.articles[0].url))
@@ -49,7 +45,9 @@ def find_matches(index: StoryIndex, incoming: Cluster) -> list[Cluster]:
 def can_merge(index: StoryIndex, left: Cluster, right: Cluster) -> bool:
     cosine = compute_cosine(index, left, right)
     are_both_verified = left.is_verified and right.is_verified
-    min_cosine = MIN_VERIFIED_MERGE_COSINE if are_both_verified else MIN_MERGE_COSINE
+    min_cosine = (
+        MIN_VERIFIED_MERGE_COSINE if are_both_verified else get_thresholds(index).match_cosine
+    )
     return cosine >= min_cosine and is_concurrent(left, right) and is_compatible(left, right)
 
 

@@ -6,11 +6,7 @@ from datetime import datetime
 
 from tripoint.news.articles import Article
 from tripoint.news.clustering.cluster import Cluster, Member
-from tripoint.news.clustering.matching import (
-    MIN_ACTION_TOKEN_COUNT,
-    count_shared_actions,
-    is_overlapping,
-)
+from tripoint.news.clustering.matching import MIN_ACTION_TOKEN_COUNT
 from tripoint.news.clustering.terms import Terms
 from tripoint.news.independence import SourceCount, count_sources
 
@@ -36,8 +32,14 @@ def count_story_sources(cluster: Cluster) -> SourceCount:
 
 
 def supports_headline(terms: Terms, headline_terms: Terms) -> bool:
-    min_count = 1 if is_overlapping(terms.tokens, headline_terms.tokens) else MIN_ACTION_TOKEN_COUNT
-    return count_shared_actions(terms, headline_terms) >= min_count
+    """One shared action is enough if it is the outcome, or all that one of the two reports."""
+    shared_actions = terms.action_tokens & headline_terms.action_tokens
+    if len(shared_actions) >= MIN_ACTION_TOKEN_COUNT or shared_actions & terms.outcome_tokens:
+        return True
+    return bool(shared_actions) and shared_actions in (
+        terms.action_tokens,
+        headline_terms.action_tokens,
+    )
 
 
 def choose_representative(cluster: Cluster) -> Member:

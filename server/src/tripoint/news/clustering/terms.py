@@ -38,7 +38,7 @@ class Terms:
 
     @cached_property
     def is_plain_report(self) -> bool:
-        """False for a question, an explainer, and a list of several events."""
+        """False for a question, an explainer, a preview, and a list of several events."""
         is_explainer = self._vocabulary.commentary_pattern.search(self._headline.lower())
         return not (is_explainer or "?" in self._headline or ";" in self._headline)
 

@@ -22,23 +22,10 @@ from tripoint.news.clustering.matching import (
     is_overlapping,
 )
 from tripoint.news.clustering.terms import Terms
+from tripoint.news.clustering.thresholds import BUSY_THRESHOLDS, get_thresholds
 from tripoint.news.independence import get_publication_order, group_reprints
 
 MIN_SOURCE_COUNT = 3
-
-
-class MinAgreement(NamedTuple):
-    """The IDF-weighted cosine that a direct confirmation needs, and that any other pair needs."""
-
-    direct: float
-    indirect: float
-
-
-QUIET_MIN_AGREEMENT = MinAgreement(direct=0.28, indirect=0.35)
-BUSY_MIN_AGREEMENT = MinAgreement(direct=0.42, indirect=0.62)
-
-BUSY_CLUSTER_COUNT = 400
-"""From this size, an index holds several events for each name, and many agree by coincidence."""
 
 MAX_DELAY_PENALTY = 0.1
 """Added over MATCH_WINDOW, because a later headline is more often about a later event."""
@@ -133,19 +120,22 @@ def is_same_event(index: StoryIndex, earlier: Member, later: Member) -> bool:
 
 def get_min_agreement(index: StoryIndex, earlier: Member, later: Member) -> float:
     if earlier.is_commentary or later.is_commentary:
-        return BUSY_MIN_AGREEMENT.indirect
-    is_busy = len(index.clusters) >= BUSY_CLUSTER_COUNT
-    minimum = BUSY_MIN_AGREEMENT if is_busy else QUIET_MIN_AGREEMENT
-    return minimum.direct if is_direct_confirmation(earlier, later) else minimum.indirect
+        return BUSY_THRESHOLDS.indirect_agreement
+    if is_direct_confirmation(earlier, later):
+        return get_thresholds(index).direct_agreement
+    return get_thresholds(index).indirect_agreement
 
 
 def is_direct_confirmation(earlier: Member, later: Member) -> bool:
     """Return whether two plain reports share what happened, and not only to whom or where."""
-    if not (earlier.is_plain_report and later.is_plain_report):
-        return False
-    if outcome_tokens := later.terms.outcome_tokens:
-        return not outcome_tokens.isdisjoint(earlier.terms.tokens)
-    return count_shared_actions(earlier.terms, later.terms) >= MIN_ACTION_TOKEN_COUNT
+    outcome_tokens = later.terms.outcome_tokens
+    has_new_outcome = bool(outcome_tokens) and outcome_tokens.isdisjoint(earlier.terms.tokens)
+    return (
+        earlier.is_plain_report
+        and later.is_plain_report
+        and count_shared_actions(earlier.terms, later.terms) >= MIN_ACTION_TOKEN_COUNT
+        and not has_new_outcome
+    )
 
 
 def measure_agreement(index: StoryIndex, left: Terms, right: Terms) -> float:

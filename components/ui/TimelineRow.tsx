@@ -57,8 +57,8 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.borderStrong,
   },
   line: { flex: 1, width: 2, minHeight: SPACING.md, backgroundColor: colors.border },
-  content: { flex: 1, gap: 2 },
-  spacedContent: { paddingBottom: SPACING.md },
+  content: { flex: 1, gap: 2, paddingTop: SPACING.xs },
+  spacedContent: { paddingBottom: 10 },
   title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   time: { marginTop: 2 },
 }));

@@ -5,7 +5,6 @@ import type { Palette } from '@/lib/theme';
 
 /** Layers read each feature's `color` and `glyph` properties, so one set serves every map layer. */
 export const FEATURE_COLOR: ExpressionSpecification = ['to-color', ['get', 'color']];
-export const IS_POINT: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 export const LABEL_FONT = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
 
 /** Markers are drawn smaller at world zoom, where they are densest. */
@@ -39,14 +38,4 @@ export function buildRingLayers(id: string, colors: Palette, radius: number): St
       paint: { 'icon-color': FEATURE_COLOR },
     },
   ];
-}
-
-/** Two translucent discs that draw attention to the point above them. */
-export function buildHaloLayers(id: string): StyleLayer[] {
-  return [38, 27].map((radius) => ({
-    id: `${id}-halo-${radius}`,
-    type: 'circle',
-    filter: IS_POINT,
-    paint: { 'circle-radius': radius, 'circle-color': FEATURE_COLOR, 'circle-opacity': 0.17 },
-  }));
 }

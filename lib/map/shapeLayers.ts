@@ -3,8 +3,9 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { StyleLayer } from '@/domain/map/mapView';
 import type { Palette } from '@/lib/theme';
 
-import { FEATURE_COLOR, IS_POINT } from './markerLayers';
+import { FEATURE_COLOR } from './markerLayers';
 
+const IS_POINT: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 const IS_SHAPE: ExpressionSpecification = ['!', IS_POINT];
 const IS_DASHED: ExpressionSpecification = ['has', 'isDashed'];
 
@@ -88,8 +89,15 @@ export function buildSiteDotLayers(): StyleLayer[] {
   ];
 }
 
+/** A halo of two translucent discs around a point, and a strong outline for a line or zone. */
 export function buildSelectedShapeLayers(): StyleLayer[] {
   return [
+    ...[38, 27].map((radius): StyleLayer => ({
+      id: `selection-halo-${radius}`,
+      type: 'circle',
+      filter: IS_POINT,
+      paint: { 'circle-radius': radius, 'circle-color': FEATURE_COLOR, 'circle-opacity': 0.17 },
+    })),
     {
       id: 'selection-outline',
       type: 'line',

@@ -13,7 +13,7 @@ import {
   MARKER_CLUSTERING,
   NEWS_CLUSTERING,
 } from './clusterLayers';
-import { buildHaloLayers, buildRingLayers } from './markerLayers';
+import { buildRingLayers } from './markerLayers';
 import { buildNewsPinLayers } from './newsLayers';
 import {
   buildDeviceLayers,
@@ -131,12 +131,12 @@ export const SELECTION_SOURCE: SourceDefinition<MapItem> = {
   id: 'selection',
   convertItem: convertSelectedItem,
   buildLayers: (colors) => [
-    ...buildHaloLayers('selection'),
     ...buildRingLayers('selection', colors, SELECTED_MARKER_RADIUS),
     ...buildNewsPinLayers('selection', colors),
   ],
 };
 
+/** The selection's outline and halo, which lie under every marker. */
 export const SELECTED_SHAPE_SOURCE: SourceDefinition<MapItem> = {
   id: 'selected-shape',
   convertItem: convertSelectedItem,

@@ -95,6 +95,14 @@ test('closing a sheet returns to the list', async () => {
   expect(screen.getByRole('heading', { name: 'In view' })).toBeOnTheScreen();
 });
 
+test('a sheet that stops at an outdated snap point keeps its selection', async () => {
+  await selectQuake();
+
+  fireEvent(screen.getByRole('heading', { name: /Black Sea/ }), 'change', -1, 400);
+
+  expect(screen.getByRole('heading', { name: /Black Sea/ })).toBeOnTheScreen();
+});
+
 test('a row of the list selects its feature on the map', async () => {
   serveMap({ features: [buildFeature()] });
   await renderApp();
@@ -124,6 +132,17 @@ test('stories at one point are all listed', async () => {
 
   expect(screen.getByRole('heading', { name: 'At this location' })).toBeOnTheScreen();
   expect(screen.getAllByText(/Headline \d/)).toHaveLength(4);
+});
+
+test('an event under a news pin is listed before the stories', async () => {
+  serveMap({ features: [buildStoryFeature('1'), buildFeature()] });
+  await renderApp();
+  await waitForDrawnFeatures('markers', 1);
+
+  await pressSource('news');
+
+  const [firstRow] = screen.getAllByRole('button', { name: /Black Sea|Grain exports/ });
+  expect(firstRow).toHaveTextContent(/Black Sea/);
 });
 
 test('a country-level pin is marked approximate', async () => {

@@ -106,7 +106,7 @@ export function buildBasemapLayers(colors: Palette, language: string): LayerSpec
         // A country-level news pin lies on the label's position, so the label moves around it.
         // prettier-ignore
         'text-variable-anchor-offset': [
-          'center', [0, 0], 'top', [0, 1.8], 'bottom', [0, -1.8], 'right', [0.5, 0], 'left', [-0.5, 0],
+          'center', [0, 0], 'top', [0, 2.1], 'bottom', [0, -1.9], 'right', [0.5, 0], 'left', [-0.5, 0],
         ],
         'symbol-sort-key': ['get', 'minZoom'],
       },

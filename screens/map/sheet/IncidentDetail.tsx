@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { MapFeature } from '@/adapters/api/generated';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
@@ -27,17 +28,22 @@ export function IncidentDetail({
     <DetailLayout heading={<FeatureHeading feature={feature} isLarge />} {...props}>
       {isLoading && (
         <Skeleton>
-          <SkeletonBlock width="70%" height={TEXT_VARIANTS.body.lineHeight} />
+          <SkeletonBlock
+            width="70%"
+            height={TEXT_VARIANTS.body.lineHeight + TEXT_VARIANTS.detail.lineHeight}
+          />
         </Skeleton>
       )}
       {incident && (
-        <AppText color="textSecondary">
-          {joinDetails([
-            incident.address,
-            locationName,
-            incident.unitCount > 0 && t('incident:units.assigned', { count: incident.unitCount }),
-          ])}
-        </AppText>
+        <View>
+          <AppText>{incident.address}</AppText>
+          <AppText variant="detail" color="textSecondary">
+            {joinDetails([
+              locationName,
+              incident.unitCount > 0 && t('incident:units.assigned', { count: incident.unitCount }),
+            ])}
+          </AppText>
+        </View>
       )}
       <DetailActions
         primaryAction={{

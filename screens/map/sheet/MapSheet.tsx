@@ -1,5 +1,5 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
@@ -65,7 +65,17 @@ export function MapSheet({
 
   const height = isExpanded && canExpand ? expandedHeight : collapsedHeight;
   useEffect(() => onHeightChange(height), [height, onHeightChange]);
-  useEffect(() => sheetRef.current?.collapse(), [contentKey]);
+
+  const collapseIfExpanded = useEffectEvent(() => {
+    if (isExpanded) sheetRef.current?.collapse();
+  });
+  useEffect(() => collapseIfExpanded(), [contentKey]);
+
+  function handleChange(index: number, top: number): void {
+    setIsExpanded(index > 0);
+    // `index` is also -1 after a move to a snap point that has since changed, so `top` decides.
+    if (top > viewport.height - HANDLE_HEIGHT) onDismiss?.();
+  }
 
   const controlStyle = useAnimatedStyle(() => {
     // Without room below the other buttons, the control slides behind the sheet.
@@ -90,8 +100,8 @@ export function MapSheet({
         animatedPosition={sheetTop}
         backgroundComponent={SheetBackground}
         handleComponent={null}
-        onChange={(index) => setIsExpanded(index > 0)}
-        onClose={onDismiss}
+        onChange={handleChange}
+        onClose={() => sheetRef.current?.collapse()}
       >
         <SheetHandle
           canExpand={canExpand}

@@ -1,11 +1,10 @@
 import { publishBriefs } from './support/briefs';
+import { setStartTime } from './support/clock';
 import { grantPremium } from './support/premium';
 import { expect, test } from './support/test';
 
 test('acceptance 7: the push at 07:30 opens the Europe daily brief', async ({ page, backend }) => {
-  const startTime = new Date('2027-01-08T07:00:00Z');
-  await backend.resetState(startTime);
-  await page.clock.setSystemTime(startTime);
+  await setStartTime(page, backend, new Date('2027-01-08T07:00:00Z'));
   await publishBriefs(backend);
   await grantPremium(page);
   await page.goto('/briefs');

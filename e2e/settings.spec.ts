@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { requestAsReader, signIn } from './support/account';
+import { fetchWithSession, signIn } from './support/account';
 import { expect, test } from './support/test';
 
 const WELCOME_TITLE = 'See what happens, and who confirms it.';
@@ -21,7 +21,7 @@ async function openSignIn(page: Page) {
 
 /** Returns undefined while the page has no session. */
 async function fetchFollows(page: Page) {
-  return (await (await requestAsReader(page, '/follows')).json()).items;
+  return (await (await fetchWithSession(page, '/follows')).json()).items;
 }
 
 test('acceptance 11: deleting the account returns to onboarding and removes its follows', async ({

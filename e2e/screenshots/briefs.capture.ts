@@ -1,16 +1,19 @@
 import type { Locator } from '@playwright/test';
 
 import { followRegions, publishBriefs } from '../support/briefs';
-import { SERVER_URLS } from '../support/environment';
+import { setStartTime } from '../support/clock';
 import { fetchStories, ingestNews, setNewsFailure } from '../support/news';
 import { grantPremium } from '../support/premium';
+import { captureRequestStates } from '../support/requestStates';
 import { test } from '../support/test';
 
 function scrollToTop(locator: Locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
-test('briefs of a free reader', async ({ page, backend, t, captureScreen }) => {
+test.beforeEach(({ page, backend }) => setStartTime(page, backend));
+
+test('Briefs of a free reader', async ({ page, backend, t, captureScreen }) => {
   await backend.callApi('POST', '/dev/past-week');
   await publishBriefs(backend);
   await page.goto('/briefs');
@@ -27,7 +30,7 @@ test('briefs of a free reader', async ({ page, backend, t, captureScreen }) => {
   await captureScreen('briefs-locked');
 });
 
-test('briefs of a Premium reader', async ({ page, context, backend, t, captureScreen }) => {
+test('Briefs of a Premium reader', async ({ page, context, backend, t, captureScreen }) => {
   const goBack = () =>
     page.getByRole('button', { name: t('common:actions.back'), exact: true }).click();
   await backend.callApi('POST', '/dev/past-week');
@@ -42,6 +45,7 @@ test('briefs of a Premium reader', async ({ page, context, backend, t, captureSc
   await captureScreen('briefs');
 
   await page.getByRole('button', { name: /07:30/ }).click();
+  await page.getByRole('switch').click({ trial: true });
   await captureScreen('briefs-delivery');
   await page.getByRole('button', { name: t('common:actions.close') }).click();
 
@@ -52,6 +56,11 @@ test('briefs of a Premium reader', async ({ page, context, backend, t, captureSc
   await captureScreen('brief-stories');
   await scrollToTop(page.getByText(t('briefs:brief.earlierEditions')));
   await captureScreen('brief-earlier');
+  await goBack();
+
+  await page.getByText(t('briefs:kind.weekly')).first().click();
+  await page.getByText(t('briefs:brief.happened')).waitFor();
+  await captureScreen('brief-weekly');
   await goBack();
 
   await page.getByText(t('briefs:quiet.title')).click();
@@ -66,19 +75,11 @@ test('briefs of a Premium reader', async ({ page, context, backend, t, captureSc
   await captureScreen('briefs-offline-denied');
 });
 
-test('briefs that are unavailable', async ({ page, backend, t, captureScreen }) => {
+test('Briefs that are unavailable', async ({ page, backend, t, captureScreen }) => {
   const { headers } = await grantPremium(page);
   await followRegions(page, headers, { europe: '07:30', russia_caucasus: '07:30' });
-  const regionsUrl = `${SERVER_URLS.apiUrl}/regions`;
-  await page.route(regionsUrl, () => {});
-  await page.goto('/briefs');
-  await page.getByRole('progressbar').waitFor();
-  await captureScreen('briefs-loading');
+  await captureRequestStates({ page, t, captureScreen }, 'briefs', '/regions');
 
-  await page.getByText(t('common:failed.title')).waitFor();
-  await captureScreen('briefs-failed');
-
-  await page.unroute(regionsUrl);
   await page.getByRole('button', { name: t('common:actions.retry') }).click();
   await page.getByText(t('briefs:upcoming.title')).first().waitFor();
   await captureScreen('briefs-upcoming');
@@ -93,7 +94,7 @@ test('briefs that are unavailable', async ({ page, backend, t, captureScreen }) 
   await captureScreen('brief-missing');
 });
 
-test('analysis of a story', async ({ page, backend, t, captureScreen }) => {
+test('Analysis of a story', async ({ page, backend, t, captureScreen }) => {
   await ingestNews(backend);
   const [story] = await fetchStories(backend, { query: 'odesa' });
   await grantPremium(page);

@@ -1,11 +1,13 @@
-import { SERVER_URLS } from '../support/environment';
 import { CHANNELS, expectPlayback, openChannel } from '../support/liveTv';
+import { captureRequestStates } from '../support/requestStates';
 import { test } from '../support/test';
 
+/** The failed checks after which the server lists a channel as off air. */
+const OFF_AIR_FAILURE_COUNT = 3;
+
 test('Live TV and Player', async ({ page, backend, t, captureScreen }) => {
-  await backend.runJob('check-channels');
-  await backend.runJob('check-channels');
-  await backend.runJob('check-channels');
+  for (let count = 0; count < OFF_AIR_FAILURE_COUNT; count++)
+    await backend.runJob('check-channels');
   await page.goto('/live-tv');
   await page.getByText(CHANNELS.recording).waitFor();
   await captureScreen('live-tv-first-visit');
@@ -42,18 +44,8 @@ test('Live TV and Player', async ({ page, backend, t, captureScreen }) => {
 });
 
 test('Live TV without channels', async ({ page, t, captureScreen }) => {
-  const channelsUrl = `${SERVER_URLS.apiUrl}/channels`;
-  await page.route(channelsUrl, () => {});
-  await page.goto('/live-tv');
-  await page.getByRole('progressbar').waitFor();
-  await captureScreen('live-tv-loading');
+  await captureRequestStates({ page, t, captureScreen }, 'live-tv', '/channels');
 
-  await page.route(channelsUrl, (route) => route.abort());
-  await page.reload();
-  await page.getByText(t('common:failed.title')).waitFor();
-  await captureScreen('live-tv-failed');
-
-  await page.unroute(channelsUrl);
   await page.goto('/channels/removed');
   await page.getByText(t('liveTv:removed.title')).waitFor();
   await captureScreen('player-removed');

@@ -1,6 +1,6 @@
 import { signIn } from '../support/account';
 import { grantPremium } from '../support/premium';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 test.describe(() => {
   test.use({ hasCompletedOnboarding: false });
@@ -37,7 +37,10 @@ test('Settings of a free reader', async ({ page, t, captureScreen }) => {
   await page.unroute('**/layers');
   await pressButton('common:actions.retry');
   await page.getByRole('link', { name: 'USGS' }).waitFor();
-  await page.getByRole('heading', { name: t('settings:sources.title') }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('heading', { name: t('settings:sources.title') })
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreen('data-sources');
   await page.getByRole('link', { name: 'Apple Translation' }).scrollIntoViewIfNeeded();
   await captureScreen('data-sources-end');
@@ -55,7 +58,9 @@ test('Settings of a subscriber', async ({ page, backend, t, captureScreen }) => 
   await page.goto('/settings');
   await pressButton('settings:account.signIn');
   await signIn({ page, backend, t });
-  await page.waitForTimeout(3000);
+  const toast = page.getByText(t('account:signedIn'));
+  await expect(toast).toBeInViewport();
+  await expect(toast).not.toBeInViewport();
   await captureScreen('settings');
 
   await page.getByText(/^Tripoint · /).scrollIntoViewIfNeeded();

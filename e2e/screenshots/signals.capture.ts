@@ -1,14 +1,14 @@
 import { addHours } from 'date-fns/addHours';
 
-import { SERVER_URLS } from '../support/environment';
+import { setStartTime } from '../support/clock';
+import { captureRequestStates } from '../support/requestStates';
 import { test } from '../support/test';
 
 /** 02:20 in Washington. */
 const LATE_NIGHT = new Date('2027-01-08T07:20:00Z');
 
 test('Signals', async ({ page, backend, t, captureScreen }) => {
-  await backend.resetState(LATE_NIGHT);
-  await page.clock.install({ time: LATE_NIGHT });
+  await setStartTime(page, backend, LATE_NIGHT);
   await page.goto('/signals');
   await page.getByText(t('signals:empty.title')).waitFor();
   await captureScreen('signals-empty');
@@ -30,14 +30,5 @@ test('Signals', async ({ page, backend, t, captureScreen }) => {
 });
 
 test('Signals without a response', async ({ page, t, captureScreen }) => {
-  const signalsUrl = `${SERVER_URLS.apiUrl}/signals`;
-  await page.route(signalsUrl, () => {});
-  await page.goto('/signals');
-  await page.getByRole('progressbar').waitFor();
-  await captureScreen('signals-loading');
-
-  await page.route(signalsUrl, (route) => route.abort());
-  await page.reload();
-  await page.getByText(t('common:failed.title')).waitFor();
-  await captureScreen('signals-failed');
+  await captureRequestStates({ page, t, captureScreen }, 'signals', '/signals');
 });

@@ -18,16 +18,16 @@ export async function signIn({ page, backend, t }: SignInFixtures, email = 'read
   await page.getByRole('button', { name: t('account:signIn.submit') }).click();
   const codeInput = page.getByRole('textbox', { name: t('account:verify.codeLabel') });
   await codeInput.waitFor();
-  await codeInput.fill(await getLastCode(backend));
+  await codeInput.fill(await fetchLastCode(backend));
   await page.getByText(t('account:signedIn')).waitFor();
 }
 
-export function getLastCode(backend: Backend): Promise<string> {
+export function fetchLastCode(backend: Backend): Promise<string> {
   return backend.callApi('GET', '/dev/mail/last-code');
 }
 
 /** Requests `path` with the session token that the page holds. */
-export async function requestAsReader(page: Page, path: string) {
+export async function fetchWithSession(page: Page, path: string) {
   const token = await page.evaluate((key) => localStorage.getItem(key), SESSION_TOKEN_KEY);
   const headers = { Authorization: `Bearer ${token}` };
   return page.request.get(`${SERVER_URLS.apiUrl}${path}`, { headers });

@@ -5,14 +5,11 @@ import { useFollowStore } from '@/state/follows';
 import { buildFollow } from '@/test/builders/briefs';
 import { api } from '@/test/support/apiServer';
 import { serveBrief, serveFollows } from '@/test/support/briefs';
+import { pressTexts } from '@/test/support/pressTexts';
 import { renderApp, setForeground, setOnline } from '@/test/support/renderApp';
 import { createTestServices } from '@/test/support/services';
 
 const renderBriefs = (options = {}) => renderApp({ path: 'briefs', isPremium: true, ...options });
-
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
-}
 
 async function openDeliverySheet() {
   await renderBriefs();
@@ -37,9 +34,9 @@ describe('without follows', () => {
   test('a free reader follows two regions in quick succession', async () => {
     await renderBriefs({ isPremium: false });
 
-    await pressText('Choose regions');
-    await pressText('Oceania');
-    await pressText('Europe');
+    await pressTexts('Choose regions');
+    await pressTexts('Oceania');
+    await pressTexts('Europe');
 
     await waitFor(() =>
       expect(storedFollows.items.map((follow) => follow.regionId)).toEqual(['oceania', 'europe']),
@@ -49,20 +46,27 @@ describe('without follows', () => {
   test('Follow all follows the 15 regions', async () => {
     await renderBriefs();
 
-    await pressText('Choose regions');
-    await pressText('Follow all');
+    await pressTexts('Choose regions');
+    await pressTexts('Follow all');
 
     await waitFor(() => expect(storedFollows.items).toHaveLength(15));
   });
 
-  test('permission is asked only once the reader has chosen a region', async () => {
+  test('selecting a region does not request permission', async () => {
     const { push } = await renderBriefs();
-    await pressText('Choose regions');
-    await pressText('Europe');
+
+    await pressTexts('Choose regions', 'Europe');
+
     await screen.findByRole('checkbox', { checked: true });
     expect(await push.getPermission()).toBe('undetermined');
+  });
 
-    await pressText('Done');
+  test('Done requests permission after a region is selected', async () => {
+    const { push } = await renderBriefs();
+    await pressTexts('Choose regions', 'Europe');
+    await screen.findByRole('checkbox', { checked: true });
+
+    await pressTexts('Done');
 
     await waitFor(async () => expect(await push.getPermission()).toBe('granted'));
   });
@@ -81,7 +85,7 @@ describe('following Europe', () => {
     await renderBriefs();
     await screen.findByLabelText('Unread');
 
-    await pressText(brief.summary);
+    await pressTexts(brief.summary);
     await screen.findByText('What happened');
     fireEvent.press(screen.getByLabelText('Back'));
 
@@ -96,7 +100,7 @@ describe('following Europe', () => {
     );
     setOnline(false);
 
-    await pressText(brief.summary);
+    await pressTexts(brief.summary);
 
     expect(await screen.findByText(brief.watch)).toBeOnTheScreen();
   });
@@ -116,7 +120,7 @@ describe('following Europe', () => {
     useFollowStore.setState({ follows: [buildFollow()] });
     await renderBriefs({ isPremium: false });
 
-    await pressText('Read with Premium');
+    await pressTexts('Read with Premium');
 
     expect(await screen.findByText('Tripoint Premium')).toBeOnTheScreen();
   });
@@ -134,7 +138,7 @@ describe('following Europe', () => {
   test('notifications are turned off for the region', async () => {
     await openDeliverySheet();
 
-    await pressText('Daily notification');
+    await pressTexts('Daily notification');
 
     await waitFor(() =>
       expect(storedFollows.items).toEqual([buildFollow({ notificationsEnabled: false })]),
@@ -144,7 +148,7 @@ describe('following Europe', () => {
   test('Unfollow removes the region', async () => {
     await openDeliverySheet();
 
-    await pressText('Unfollow');
+    await pressTexts('Unfollow');
 
     await waitFor(() => expect(storedFollows.items).toEqual([]));
   });
@@ -153,14 +157,14 @@ describe('following Europe', () => {
     await openDeliverySheet();
     storedFollows.items = [buildFollow(), buildFollow({ regionId: 'oceania' })];
 
-    await pressText('Unfollow');
+    await pressTexts('Unfollow');
 
     await waitFor(() =>
       expect(storedFollows.items).toEqual([buildFollow({ regionId: 'oceania' })]),
     );
   });
 
-  test('a change shows before the server answers', async () => {
+  test('a change shows before the server responds', async () => {
     api.setHandler('PUT /follows', () => new Promise(() => {}));
     await openDeliverySheet();
 
@@ -184,12 +188,12 @@ describe('following Europe', () => {
     await services.push.setPermission('denied');
     await renderBriefs({ services });
 
-    await pressText('Open settings');
+    await pressTexts('Open settings');
 
     expect(services.system.openSettings).toHaveBeenCalled();
   });
 
-  test('the banner goes when the reader returns with permission granted', async () => {
+  test('the banner is removed when the reader returns with permission granted', async () => {
     const services = createTestServices();
     await services.push.setPermission('denied');
     await renderBriefs({ services });

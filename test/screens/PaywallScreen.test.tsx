@@ -4,6 +4,7 @@ import type { FakeOutcome } from '@/dev/fakes/billing';
 import { buildEntitlement } from '@/test/builders/accounts';
 import { api } from '@/test/support/apiServer';
 import { acceptPurchases, grantPremium } from '@/test/support/premium';
+import { pressButton } from '@/test/support/pressButton';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestServices } from '@/test/support/services';
 
@@ -22,10 +23,6 @@ async function renderPaywallOfSubscriber() {
   api.setResponse('GET /entitlement', buildEntitlement('weekly'));
   await grantPremium(services, 'weekly');
   return renderApp({ path: 'premium', services });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(acceptPurchases);

@@ -133,6 +133,14 @@ describe('while a live stream plays', () => {
     expect(screen.getByTestId('video-view').props.fullscreenOptions.orientation).toBe('landscape');
   });
 
+  test('exits full screen when the stream fails', () => {
+    fireEvent(screen.getByTestId('video-view'), 'fullscreenEnter');
+
+    reportStatus('error');
+
+    expect(video.exitFullscreen).toHaveBeenCalled();
+  });
+
   test('starts picture in picture', () => {
     pressButton('Picture in picture');
 

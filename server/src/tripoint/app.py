@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
+from typing import Any
 
 import uvicorn
 from fastapi import FastAPI
@@ -40,6 +41,19 @@ ROUTERS = [
     health.router,
 ]
 
+UVICORN_OPTIONS: dict[str, Any] = {
+    # httptools discards the body of a request with "Upgrade: h2c", which SDRTrunk sends.
+    "http": "h11",
+    # Access lines would record search terms and the signatures of media URLs.
+    "access_log": False,
+    # Without handlers of its own, Uvicorn logs through those of configure_logging.
+    "log_config": None,
+    # Messages are a few bytes long, and a deflate context costs memory per socket.
+    "ws_per_message_deflate": False,
+    "ws_max_size": 1024,
+    "timeout_graceful_shutdown": 5,
+}
+
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     @asynccontextmanager
@@ -66,18 +80,4 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
 
 def serve_app(app: FastAPI, host: str, port: int) -> None:
-    uvicorn.run(
-        app,
-        host=host,
-        port=port,
-        # httptools discards the body of a request with "Upgrade: h2c", which SDRTrunk sends.
-        http="h11",
-        # Access lines would record search terms and the signatures of media URLs.
-        access_log=False,
-        # Without handlers of its own, Uvicorn logs through those of configure_logging.
-        log_config=None,
-        # Messages are a few bytes long, and a deflate context costs memory per socket.
-        ws_per_message_deflate=False,
-        ws_max_size=1024,
-        timeout_graceful_shutdown=5,
-    )
+    uvicorn.run(app, host=host, port=port, **UVICORN_OPTIONS)

@@ -1,11 +1,13 @@
 import json
 from datetime import timedelta
 
+import httpx
 import pytest
 
 from dev.settings import OPERATOR_KEY
 from tests.support.dispatch_feeds import build_page_row
 from tests.support.media import build_audio
+from tests.support.server import serve_on_loopback
 from tripoint.incidents.media.files import MediaKind
 from tripoint.incidents.media.signing import create_url_signer
 from tripoint.incidents.tables import DispatchClip
@@ -35,6 +37,17 @@ async def test_a_trunk_recorder_call_is_stored_with_its_duration(driver, client)
 
     assert (response.status_code, response.text) == (200, "Call imported successfully.\n")
     assert [call.duration_ms for call in await driver.list_rows(DispatchClip)] == [2000]
+
+
+async def test_an_sdrtrunk_call_with_an_h2c_upgrade_header_is_stored(app):
+    headers = {"Connection": "Upgrade, HTTP2-Settings", "Upgrade": "h2c", "HTTP2-Settings": ""}
+    async with (
+        serve_on_loopback(app) as address,
+        httpx.AsyncClient(base_url=f"http://{address}", headers=headers, timeout=None) as client,
+    ):
+        response = await upload_call(client)
+
+    assert response.text == "Call imported successfully.\n"
 
 
 async def test_an_sdrtrunk_call_without_a_part_content_type_is_stored(driver, client):

@@ -49,8 +49,9 @@ class DispatchSource(Source[IncidentRecord]):
         self, context: Context, session: AsyncSession, result: ParseResult[IncidentRecord]
     ) -> None:
         calls = cast(DispatchResult, result)
-        now = context.services.clock.now()
-        await store_incidents(session, self.id, calls, now, closes_unlisted=self.closes_unlisted)
+        await store_incidents(
+            context, session, self.id, calls, closes_unlisted=self.closes_unlisted
+        )
 
     def get_record_time(self, record: IncidentRecord) -> datetime:
         return record.started_at

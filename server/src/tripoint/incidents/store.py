@@ -4,13 +4,15 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, delete, or_, select
+from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tripoint.context import Context
 from tripoint.incidents import lifecycle
 from tripoint.incidents.feeds.records import DispatchResult
 from tripoint.incidents.locking import lock_incidents
 from tripoint.incidents.reports.store import refresh_reports
+from tripoint.incidents.retention import delete_incidents
 from tripoint.incidents.tables import Incident, IncidentEvent, IncidentStatus
 from tripoint.incidents.topics import LAYER_TOPIC, publish_incident_changes
 from tripoint.live.changes import publish_change
@@ -28,13 +30,14 @@ class Changes:
 
 
 async def store_incidents(
+    context: Context,
     session: AsyncSession,
     source_id: str,
     result: DispatchResult,
-    now: datetime,
     *,
     closes_unlisted: bool,
 ) -> None:
+    now = context.services.clock.now()
     await lock_incidents(session)
     incidents = await load_incidents(session, source_id, result)
     # A call that was reclassified, for example as a medical call, must not stay stored.
@@ -47,7 +50,7 @@ async def store_incidents(
     if not changes.incidents and not withdrawn_ids:
         return
 
-    await session.exec(delete(Incident).where(col(Incident.id).in_(withdrawn_ids)))
+    await delete_incidents(context, session, withdrawn_ids)
     session.add_all(changes.incidents.values())
     await session.flush()
     session.add_all(changes.events)

@@ -47,3 +47,10 @@ def test_joint_credit_counts_once_with_either_agency():
     articles = [build_test_article(wire_agency=agency) for agency in ("AFP / Reuters", "Reuters")]
 
     assert len(count_sources(articles).independent_articles) == 1
+
+
+def test_joint_credit_keeps_the_two_agencies_independent():
+    agencies = ("AFP", "Reuters", "AFP / Reuters")
+    articles = [build_test_article(wire_agency=agency) for agency in agencies]
+
+    assert len(count_sources(articles).independent_articles) == 2

@@ -1,9 +1,11 @@
 """Counts the independent sources among the articles of a story."""
 
+from collections import Counter
 from collections.abc import Container, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from functools import lru_cache
+from heapq import nlargest
 from uuid import UUID
 
 from tripoint.news.articles import Article
@@ -52,7 +54,7 @@ def get_publication_order(article: Article) -> tuple[datetime, UUID]:
 
 
 def group_reprints(articles: Sequence[Article]) -> list[int]:
-    """Return a group number for each article, by union-find on the reprint keys.
+    """Return a group number for each article, by union-find on its agency and its text.
 
     Grouping is transitive: an uncredited copy of a credited reprint belongs to the agency too.
     """
@@ -64,15 +66,18 @@ def group_reprints(articles: Sequence[Article]) -> list[int]:
         return index
 
     first_index_by_key: dict[str, int] = {}
+    agency_counts = Counter(agency for article in articles for agency in list_agencies(article))
     for index, article in enumerate(articles):
-        for key in list_reprint_keys(article):
+        # A joint credit joins one agency only, or it would make two agencies one source.
+        main_agencies = nlargest(1, list_agencies(article), key=lambda name: agency_counts[name])
+        for key in main_agencies + list_text_keys(article):
             parents[find_root(index)] = find_root(first_index_by_key.setdefault(key, index))
     return [find_root(index) for index in range(len(articles))]
 
 
 @lru_cache(maxsize=4096)
-def list_reprint_keys(article: Article) -> list[str]:
-    keys = [f"wire:{agency}" for agency in list_agencies(article)]
+def list_text_keys(article: Article) -> list[str]:
+    keys = []
     if len(article.title.split()) >= MIN_REPRINT_WORD_COUNT:
         keys.append(f"title:{compact_text(article.title)}")
     if article.summary:

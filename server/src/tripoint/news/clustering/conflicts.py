@@ -66,7 +66,7 @@ def has_conflicting_substitution(left: Headlines, right: Headlines) -> bool:
 def index_own_tokens(group: Headlines, other_group: Headlines) -> dict[tuple[str, str], str]:
     return {
         context: token
-        for token in group[0].tokens - other_group[0].tokens
+        for token in sorted(group[0].tokens - other_group[0].tokens)
         for context in find_own_contexts([[token]], group, other_group)
     }
 

@@ -32,14 +32,12 @@ def count_story_sources(cluster: Cluster) -> SourceCount:
 
 
 def supports_headline(terms: Terms, headline_terms: Terms) -> bool:
-    """One shared action is enough if it is the outcome, or all that one of the two reports."""
+    """One shared action is enough if it is the outcome, or half of what either headline says."""
     shared_actions = terms.action_tokens & headline_terms.action_tokens
     if len(shared_actions) >= MIN_ACTION_TOKEN_COUNT or shared_actions & terms.outcome_tokens:
         return True
-    return bool(shared_actions) and shared_actions in (
-        terms.action_tokens,
-        headline_terms.action_tokens,
-    )
+    smaller_count = min(len(terms.action_tokens), len(headline_terms.action_tokens))
+    return bool(shared_actions) and len(shared_actions) >= smaller_count / 2
 
 
 def choose_representative(cluster: Cluster) -> Member:

@@ -19,7 +19,7 @@ QUIET_THRESHOLDS = Thresholds(match_cosine=0.29, direct_agreement=0.28, indirect
 BUSY_THRESHOLDS = Thresholds(match_cosine=0.4, direct_agreement=0.4, indirect_agreement=0.6)
 
 BUSY_CLUSTER_COUNT = 400
-"""From this size, an index holds several events for each name, and many are alike by coincidence."""
+"""From this size, an index holds several events for each name, and many are alike by chance."""
 
 
 def get_thresholds(index: StoryIndex) -> Thresholds:

@@ -9,7 +9,6 @@ from collections.abc import Sequence
 from dataclasses import replace
 from functools import cache
 from itertools import combinations
-from typing import NamedTuple
 from uuid import uuid4
 
 from tripoint.news.clustering.cluster import Cluster, Member
@@ -48,9 +47,9 @@ def verify_cluster(index: StoryIndex, cluster: Cluster) -> list[Cluster]:
     members = sorted(cluster.members, key=lambda member: get_publication_order(member.article))
     origins = list_origins(members)
     quorum = find_quorum(index, cluster, members, origins)
-    if not quorum or not has_overlapping_sources(members):
+    included, excluded = split_members(members, origins, quorum) if quorum else ([], members)
+    if not has_overlapping_sources(included):
         return [replace(cluster, quorum_ids=frozenset())]
-    included, excluded = split_members(members, origins, quorum)
     quorum_ids = frozenset(members[position].article.id for position in quorum)
     story = replace(cluster, members=included, quorum_ids=quorum_ids)
     return [story, Cluster(uuid4(), excluded)] if excluded else [story]
@@ -111,9 +110,8 @@ def is_same_event(index: StoryIndex, earlier: Member, later: Member) -> bool:
     delay = later.article.published_at - earlier.article.published_at
     if delay > MATCH_WINDOW or not count_shared_actions(earlier.terms, later.terms):
         return False
-    threshold = get_min_agreement(index, earlier, later) + MAX_DELAY_PENALTY * (
-        delay / MATCH_WINDOW
-    )
+    delay_penalty = MAX_DELAY_PENALTY * (delay / MATCH_WINDOW)
+    threshold = get_min_agreement(index, earlier, later) + delay_penalty
     agreement = measure_agreement(index, earlier.terms, later.terms)
     return agreement >= threshold and not has_conflict([earlier.terms], [later.terms])
 

@@ -123,7 +123,7 @@ class Vocabulary:
     def _find_stem(self, word: str) -> str:
         """The lemma joins "struck" to "strike", and its stem "evacuation" to "evacuate"."""
         # A Stemmer is not thread-safe, so none is shared.
-        return normalize_word(Stemmer(self._language, 0).stemWord(self._find_lemma(word)))
+        return str(Stemmer(self._language, 0).stemWord(normalize_word(self._find_lemma(word))))
 
     def _list_stems(self, words: str) -> list[str]:
         return [self._find_stem(word) for word in words.split()]

@@ -7,6 +7,7 @@ from fastapi import APIRouter, Query, Request, Response
 from pydantic import BeforeValidator
 
 from tripoint.accounts.viewer import Viewer, ViewerDependency
+from tripoint.context import Context
 from tripoint.dependencies import ContextDependency
 from tripoint.errors import NotFoundError, PremiumRequiredError
 from tripoint.layers.aircraft.bounding_box import WORLD, parse_bounding_box
@@ -22,8 +23,14 @@ from tripoint.schemas import StorableText
 SHORT_TTL = timedelta(seconds=10)
 """For responses that change without a write: aircraft expire, and sources become delayed."""
 LAYER_TOPICS = frozenset(map(get_layer_topic, LayerId))
+MAX_CONCURRENT_BUILDS = 2
+"""Bounds the memory of feature collections. More would be no faster, since they share one core."""
 
 router = APIRouter(tags=["layers"])
+
+
+def create_build_semaphore(_: Context) -> asyncio.Semaphore:
+    return asyncio.Semaphore(MAX_CONCURRENT_BUILDS)
 
 
 def split_layer_ids(values: list[str]) -> list[str]:
@@ -68,9 +75,13 @@ async def list_features(
         prefix = b'{"type":"FeatureCollection","features":['
         return await asyncio.to_thread(serialize_models, prefix, chain.from_iterable(groups), b"]}")
 
+    async def build_within_limit() -> bytes:
+        async with context.get_singleton(create_build_semaphore):
+            return await build_collection()
+
     topics = [get_layer_topic(layer_id) for layer_id in layer_ids]
     key = ("features", *layer_ids)
-    return await serve_cached_response(request, key=key, topics=topics, build=build_collection)
+    return await serve_cached_response(request, key=key, topics=topics, build=build_within_limit)
 
 
 @router.get("/features/{id}", response_model=FeatureDetail)

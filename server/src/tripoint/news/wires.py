@@ -40,7 +40,8 @@ CREDIT_TEMPLATES = [
     r"[-–—:|,©]\s?NAMES\.?$",
     r"[.!?] NAMES$",
     r"NAMES(?i:(?: sources?| has)? (?:reports?|reported|says?|said|learns|learned))\b",
-    r"\b(?i:by|via|per|told|tells?|says|citing|according to|sources?:|(?:inputs?|files) from) NAMES",
+    r"\b(?i:by|via|per|told|tells?|says|citing|according to) NAMES",
+    r"\b(?i:sources?:|(?:inputs?|files) from) NAMES",
 ]
 """NAMES stands for one agency, or for several as in "AFP/Reuters"."""
 

@@ -9,7 +9,6 @@ import type { Citation } from '@/components/citations/CitationLink';
 import { CitationList } from '@/components/citations/CitationList';
 import { CitedMarkdown } from '@/components/citations/CitedMarkdown';
 import { LockedCard } from '@/components/states/LockedCard';
-import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { TranslateButton } from '@/components/translation/TranslateButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -20,7 +19,9 @@ import { useAge } from '@/hooks/useAge';
 import { useIsPremium } from '@/hooks/useIsPremium';
 import { usePaywall } from '@/hooks/usePaywall';
 import { joinDetails } from '@/lib/formatters';
-import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme';
+import { SPACING } from '@/lib/theme';
+
+import { PendingAnalysis } from './PendingAnalysis';
 
 export function AnalysisBlock({ story }: { story: StoryDetail }): ReactNode {
   const { t } = useTranslation('briefs');
@@ -41,28 +42,6 @@ export function AnalysisBlock({ story }: { story: StoryDetail }): ReactNode {
   return <ReadyAnalysis story={story} markdown={story.analysis} />;
 }
 
-function PendingAnalysis(): ReactNode {
-  const { t } = useTranslation('briefs');
-  const styles = useStyles();
-  return (
-    <Card style={styles.pending}>
-      <View style={styles.titleRow}>
-        <Icon name="timer-sand" color="accentText" />
-        <AppText role="heading" variant="bodyStrong" style={styles.title}>
-          {t('analysis.pendingTitle')}
-        </AppText>
-      </View>
-      <AppText variant="detail" color="textSecondary">
-        {t('analysis.pendingMessage')}
-      </AppText>
-      <Skeleton style={styles.pending}>
-        <SkeletonBlock height={12} />
-        <SkeletonBlock height={12} width="70%" />
-      </Skeleton>
-    </Card>
-  );
-}
-
 function ReadyAnalysis({ story, markdown }: { story: StoryDetail; markdown: string }): ReactNode {
   const { t } = useTranslation(['briefs', 'common']);
   const styles = useStyles();
@@ -81,7 +60,7 @@ function ReadyAnalysis({ story, markdown }: { story: StoryDetail; markdown: stri
 
   return (
     <Card style={styles.card}>
-      <View style={[styles.titleRow, styles.header]}>
+      <View style={styles.header}>
         <Icon name={ORIGIN_ICONS[origin]} color="accentText" />
         <AppText role="heading" variant="bodyStrong" style={styles.title}>
           {t(`analysis.title.${origin}`)}
@@ -99,10 +78,8 @@ function ReadyAnalysis({ story, markdown }: { story: StoryDetail; markdown: stri
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { paddingTop: SPACING.xs, paddingBottom: 0 },
-  pending: { gap: SPACING.sm },
-  header: { minHeight: MIN_TOUCH_SIZE, flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
   origin: { marginVertical: SPACING.md },
   citations: { paddingVertical: SPACING.xs, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 
 import { QUERY_CACHE_KEY } from '@/adapters/api/persistence';
 
+import { setStartTime } from './support/clock';
 import { SERVER_URLS } from './support/environment';
 import { fetchStories, ingestNews, PENDING_STORY, publishArticle } from './support/news';
 import { expect, test } from './support/test';
@@ -15,8 +16,7 @@ function getStoryRow(page: Page, headline: string | RegExp = /Seen in/) {
 }
 
 test.beforeEach(async ({ page, backend }) => {
-  await backend.resetState(NOON);
-  await page.clock.install({ time: NOON });
+  await setStartTime(page, backend, NOON);
   await ingestNews(backend);
   await page.goto('/feed');
   await getStoryRow(page).waitFor();

@@ -43,6 +43,7 @@ export function PhotoImage({ photo, size, onSettled }: PhotoImageProps): ReactNo
     <Image
       testID={`photo-${size}`}
       source={{ uri: `${apiUrl}${url}`, cacheKey: `${photo.id}-${size}` }}
+      draggable={false}
       transition={FADE_IN_MS}
       onLoad={() => onSettled?.(false)}
       onError={handleError}

@@ -5,17 +5,17 @@ import {
   changeIncident,
   DOWNED_WIRE,
   FREEWAY_CRASH,
-  ingestIncidents,
+  prepareIncidents,
   openIncident,
   WAREHOUSE_FIRE,
 } from '../support/incidents';
-import { waitForMiniMap } from '../support/map';
+import { waitForMapIdle } from '../support/map';
 import { grantPremium } from '../support/premium';
 import { expect, test } from '../support/test';
 
 const INCIDENT_ROUTE = `${SERVER_URLS.apiUrl}/incidents/*`;
 
-test.beforeEach(({ backend }) => ingestIncidents(backend));
+test.beforeEach(({ page, backend }) => prepareIncidents(page, backend));
 
 function scrollToCenter(locator: Locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
@@ -25,11 +25,11 @@ test('incident with Premium', async ({ page, t, captureScreen }) => {
   await grantPremium(page);
   await openIncident(page, WAREHOUSE_FIRE);
   await page.getByText(t('incident:report')).waitFor();
-  await waitForMiniMap(page);
+  await waitForMapIdle(page, 'tripointMiniMap');
   await captureScreen('incident');
 
   await page.getByRole('button', { name: /Smoke is showing/ }).click();
-  await scrollToCenter(page.getByRole('button', { name: /Fireground 3/ }));
+  await scrollToCenter(page.getByRole('button', { name: /Smoke is showing/ }));
   await expect(page.getByTestId('playback-position')).not.toHaveText(/0:0[05]/);
   await captureScreen('incident-playing');
 
@@ -79,7 +79,7 @@ test('incident loading, failed, closed and offline', async ({ page, t, captureSc
   await page.unroute(INCIDENT_ROUTE);
   await page.getByRole('button', { name: t('common:actions.retry') }).click();
   await page.getByText(t('incident:report')).waitFor();
-  await waitForMiniMap(page);
+  await waitForMapIdle(page, 'tripointMiniMap');
   await captureScreen('incident-closed');
 
   await page.context().setOffline(true);

@@ -3,7 +3,9 @@ import type { Page } from '@playwright/test';
 import { LAYER_IDS } from '@/domain/map/layers';
 import type { Coordinate } from '@/domain/map/mapView';
 
+import { setStartTime } from '../support/clock';
 import { SERVER_URLS } from '../support/environment';
+import { recordAircraftTracks } from '../support/layers';
 import { moveCamera, tapCentralPoint, waitForMapIdle } from '../support/map';
 import { grantPremium } from '../support/premium';
 import { test as base } from '../support/test';
@@ -19,14 +21,18 @@ const test = base.extend<MapFixtures>({
   },
   captureMap: async ({ page, captureScreen }, provide) => {
     await provide(async (name) => {
+      await page.getByRole('progressbar').waitFor({ state: 'hidden' });
       await waitForMapIdle(page);
       await captureScreen(`map-${name}`);
     });
   },
 });
 
-// Without a GPU, each frame of the map is drawn in software.
+// Without a GPU, each frame of the map is drawn in software, so the camera jumps instead of flying.
 test.slow();
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test.beforeEach(({ page, backend }) => setStartTime(page, backend));
 
 function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -73,6 +79,7 @@ test('Map, free', async ({ page, context, backend, t, captureMap, closeSheet }) 
 });
 
 test('Map, Premium with every layer', async ({ page, backend, captureMap, closeSheet }) => {
+  await recordAircraftTracks(backend, await page.evaluate(() => Date.now()));
   await backend.pollSources();
   await grantPremium(page);
   await page.addInitScript((activeLayers) => {
@@ -99,12 +106,16 @@ test('Map, Premium with every layer', async ({ page, backend, captureMap, closeS
   await captureMap('world');
 });
 
-test('Map, loading and failed', async ({ page, t, captureMap, captureScreen }) => {
-  await page.route(`${SERVER_URLS.apiUrl}/layers`, () => {});
+test('Map, failed and loading', async ({ page, t, captureMap, captureScreen }) => {
+  const layersUrl = `${SERVER_URLS.apiUrl}/layers`;
+  await page.route(layersUrl, (route) => route.abort());
   await page.goto('/map');
+  await page.getByRole('heading', { name: t('common:failed.title') }).waitFor();
+  await captureMap('failed');
+
+  // The first request could time out before the base map is drawn, so the retry is captured.
+  await page.route(layersUrl, () => {});
+  await pressButton(page, t('common:actions.retry'));
   await page.getByRole('progressbar').waitFor();
   await captureScreen('map-loading');
-
-  await page.getByRole('button', { name: t('common:actions.retry') }).waitFor({ timeout: 90_000 });
-  await captureMap('failed');
 });

@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 
 import { createUsage, DAILY_STORY_LIMIT } from '@/domain/quota';
 
+import { setStartTime } from '../support/clock';
 import { SERVER_URLS } from '../support/environment';
 import { fetchStories, ingestNews, PENDING_STORY, publishArticle } from '../support/news';
 import { grantPremium } from '../support/premium';
@@ -38,10 +39,7 @@ async function exhaustQuota(page: Page) {
   );
 }
 
-test.beforeEach(async ({ page, backend }) => {
-  await backend.resetState(MORNING);
-  await page.clock.install({ time: MORNING });
-});
+test.beforeEach(({ page, backend }) => setStartTime(page, backend, MORNING));
 
 test('Feed, Story, Browser and Search with Premium', async ({
   page,

@@ -5,6 +5,7 @@ import type { IncidentList, IncidentSummary } from '@/adapters/api/generated/typ
 import { OPERATOR_KEY } from '@/dev/fixture-server/environment';
 
 import type { Backend } from './backend';
+import { setStartTime } from './clock';
 import { SERVER_URLS } from './environment';
 
 /** The addresses of fixture incidents. */
@@ -20,14 +21,20 @@ const JOB_NAMES = [
   'generate-incident-reports',
 ];
 
+/** Starts every clock at a fixed time, and ingests the incidents of that time. */
+export async function prepareIncidents(page: Page, backend: Backend) {
+  await setStartTime(page, backend);
+  await ingestIncidents(backend, new Date(await page.evaluate(() => Date.now())));
+}
+
 /** Ingests the fixture incidents and their media through the real pipeline. */
-export async function ingestIncidents(backend: Backend) {
+export async function ingestIncidents(backend: Backend, now = new Date()) {
   // Polling before the warehouse fire's second alarm gives its timeline a second entry.
-  await backend.setClock(subMinutes(new Date(), 28));
+  await backend.setClock(subMinutes(now, 28));
   await backend.pollSources('seattle-');
-  await backend.setClock(subMinutes(new Date(), 21));
+  await backend.setClock(subMinutes(now, 21));
   await backend.pollSources('seattle-');
-  await backend.setClock(new Date());
+  await backend.setClock(now);
 
   for (const prefix of SOURCE_PREFIXES) await backend.pollSources(prefix);
   await backend.callFixtures('POST', '/incidents/control/uploads');

@@ -1,31 +1,20 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
 import type { Backend } from './backend';
 
-export { HIGH_ALTITUDE_AIRCRAFT } from '@/dev/fixture-server/layers/aircraft';
-
 const AIRCRAFT_SOURCE_ID = 'adsb-lol';
-const SOURCE_IDS = [
-  AIRCRAFT_SOURCE_ID,
-  'eia-pipelines',
-  'feodo-tracker',
-  'gdacs-rss',
-  'gem-pipelines',
-  'nasa-eonet',
-  'nifc-wfigs',
-  'nws-alerts',
-  'osm-cables',
-  'spamhaus-asndrop',
-  'ucdp-candidate',
-  'usgs-earthquakes',
-  'wikidata-sites',
-];
-
-/** Fills every layer that has its own sources: all but incidents and those made from stories. */
-export async function pollLayers(backend: Backend): Promise<void> {
-  await Promise.all(SOURCE_IDS.map((sourceId) => backend.pollSources(sourceId)));
-}
 
 export async function pollAircraft(backend: Backend): Promise<void> {
   await backend.pollSources(AIRCRAFT_SOURCE_ID);
+}
+
+/** Polls moving aircraft over the quarter of an hour that ends at `now`, which gives each a track. */
+export async function recordAircraftTracks(backend: Backend, now: number): Promise<void> {
+  await backend.callFixtures('POST', '/layers/control/aircraft/start');
+  for (const minuteCount of [15, 12, 9, 6, 3, 0]) {
+    await backend.setClock(subMinutes(now, minuteCount));
+    await pollAircraft(backend);
+  }
 }
 
 /** Makes the upstream repeat its current response, so that no position is updated again. */

@@ -2,22 +2,29 @@ import type { Page } from '@playwright/test';
 import type { Point } from 'geojson';
 import type { Map as MapLibre } from 'maplibre-gl';
 
+import { buildCollection } from '@/domain/map/geometry';
 import type { Camera } from '@/domain/map/mapView';
 
 import { expect } from './test';
 
-/** Set by the preview's map. These functions read its canvas, which has no DOM. */
-declare const window: { tripointMap?: MapLibre; tripointMiniMap?: MapLibre };
+type MapName = 'tripointMap' | 'tripointMiniMap';
 
-export async function waitForMapIdle(page: Page) {
-  await page.waitForFunction(() => window.tripointMap?.loaded() && !window.tripointMap.isMoving());
+/** Set by the preview's map. These functions read its canvas, which has no DOM. */
+declare const window: Partial<Record<MapName, MapLibre>>;
+
+/** Serves an empty base map, whose parsing and drawing would otherwise take most of a test's time. */
+export async function omitBasemap(page: Page) {
+  await page.route('**/basemap/*.json', (route) => route.fulfill({ json: buildCollection([]) }));
 }
 
-export async function waitForMiniMap(page: Page) {
-  await page.waitForFunction(() => {
-    const map = window.tripointMiniMap;
-    return map?.getLayer('marker-ring') !== undefined && map.loaded();
-  });
+/** Resolves once the map has its sources, has stopped moving and has drawn its last frame. */
+export async function waitForMapIdle(page: Page, mapName: MapName = 'tripointMap') {
+  await page.waitForFunction((name) => window[name]?.getLayer('land') !== undefined, mapName);
+  await page.evaluate(async (name) => {
+    const map = window[name]!;
+    map.triggerRepaint();
+    await map.once('idle');
+  }, mapName);
 }
 
 export function getCamera(page: Page) {

@@ -20,6 +20,7 @@ const EVENT_CYCLE_MS = 6 * millisecondsInHour;
 export function createLayerRouter(environment: FixtureEnvironment): Router {
   const { getNow, startedAt, isAutonomous } = environment;
   let aircraftFrozenAt: number | undefined;
+  let areAircraftMoving = isAutonomous;
 
   function getCycleStart(): number {
     return startedAt + Math.trunc((getNow() - startedAt) / EVENT_CYCLE_MS) * EVENT_CYCLE_MS;
@@ -27,7 +28,10 @@ export function createLayerRouter(environment: FixtureEnvironment): Router {
 
   function buildAircraft(): object {
     const time = aircraftFrozenAt ?? getNow();
-    return buildAircraftResponse(time, isAutonomous ? (time - startedAt) / millisecondsInHour : 0);
+    return buildAircraftResponse(
+      time,
+      areAircraftMoving ? (time - startedAt) / millisecondsInHour : 0,
+    );
   }
 
   const builders: Record<string, (request: Request) => object | string | undefined> = {
@@ -52,6 +56,10 @@ export function createLayerRouter(environment: FixtureEnvironment): Router {
 
   const router = Router().post('/control/aircraft/freeze', (_request, response) => {
     aircraftFrozenAt = getNow();
+    response.sendStatus(204);
+  });
+  router.post('/control/aircraft/start', (_request, response) => {
+    areAircraftMoving = true;
     response.sendStatus(204);
   });
   for (const [path, buildBody] of Object.entries(builders)) {

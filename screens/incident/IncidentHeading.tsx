@@ -25,6 +25,7 @@ export function IncidentHeading({ incident }: { incident: IncidentDetail }): Rea
     <View style={styles.heading}>
       <View style={styles.statusRow}>
         <Pill label={t(`status.${status}`)} {...STATUS_APPEARANCE[status]} />
+        <TranslationTag text={incident.title} language={INCIDENT_LANGUAGE} />
         <MetaLine
           label={t(`types.${incident.type}`)}
           color={TYPE_COLORS[incident.type]}
@@ -33,7 +34,6 @@ export function IncidentHeading({ incident }: { incident: IncidentDetail }): Rea
             formatAge(incident.startedAt, now),
           ]}
         />
-        <TranslationTag text={incident.title} language={INCIDENT_LANGUAGE} />
       </View>
       <Headline
         role="heading"

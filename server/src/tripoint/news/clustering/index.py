@@ -54,8 +54,13 @@ class StoryIndex:
         return cluster or self._clusters_by_url.get(article.url)
 
     def find_candidates(self, tokens: Iterable[str], min_shared_count: int) -> list[Cluster]:
-        postings = filter(None, map(self._clusters_by_token.get, tokens))
-        shared_counts = Counter(chain.from_iterable(postings))
+        postings = sorted(
+            filter(None, map(self._clusters_by_token.get, tokens)), key=len, reverse=True
+        )
+        # The longest postings cannot reach `min_shared_count` alone, so they add no candidate.
+        shared_counts = Counter(chain.from_iterable(postings[min_shared_count - 1 :]))
+        for posting in postings[: min_shared_count - 1]:
+            shared_counts.update(posting.intersection(shared_counts))
         return [cluster for cluster, count in shared_counts.items() if count >= min_shared_count]
 
     def compute_idf(self, tokens: Iterable[str]) -> dict[str, float]:

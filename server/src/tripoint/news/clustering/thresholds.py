@@ -13,10 +13,16 @@ class Thresholds:
     """The agreement that two plain reports of the same action need to verify a story."""
     indirect_agreement: float
     """The agreement that any other pair needs."""
+    delay_penalty: float
+    """Added to both over 24 hours, because a later headline is more often about a later event."""
 
 
-QUIET_THRESHOLDS = Thresholds(match_cosine=0.29, direct_agreement=0.28, indirect_agreement=0.35)
-BUSY_THRESHOLDS = Thresholds(match_cosine=0.4, direct_agreement=0.4, indirect_agreement=0.6)
+QUIET_THRESHOLDS = Thresholds(
+    match_cosine=0.29, direct_agreement=0.28, indirect_agreement=0.35, delay_penalty=0.1
+)
+BUSY_THRESHOLDS = Thresholds(
+    match_cosine=0.4, direct_agreement=0.4, indirect_agreement=0.6, delay_penalty=0.2
+)
 
 BUSY_CLUSTER_COUNT = 400
 """From this size, an index holds several events for each name, and many are alike by chance."""

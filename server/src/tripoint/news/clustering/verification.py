@@ -26,9 +26,6 @@ from tripoint.news.independence import get_publication_order, group_reprints
 
 MIN_SOURCE_COUNT = 3
 
-MAX_DELAY_PENALTY = 0.1
-"""Added over MATCH_WINDOW, because a later headline is more often about a later event."""
-
 ENTITY_WEIGHT = 2
 """A name or a location identifies an event better than another word of the same frequency."""
 
@@ -110,7 +107,7 @@ def is_same_event(index: StoryIndex, earlier: Member, later: Member) -> bool:
     delay = later.article.published_at - earlier.article.published_at
     if delay > MATCH_WINDOW or not count_shared_actions(earlier.terms, later.terms):
         return False
-    delay_penalty = MAX_DELAY_PENALTY * (delay / MATCH_WINDOW)
+    delay_penalty = get_thresholds(index).delay_penalty * (delay / MATCH_WINDOW)
     threshold = get_min_agreement(index, earlier, later) + delay_penalty
     agreement = measure_agreement(index, earlier.terms, later.terms)
     return agreement >= threshold and not has_conflict([earlier.terms], [later.terms])

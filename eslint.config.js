@@ -23,7 +23,11 @@ module.exports = defineConfig([
   globalIgnores(['adapters/api/generated', 'server', 'android', 'ios', '**/dist', '**/public']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    settings: {
+      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+      // The entry points under dev/ have a package.json, but use the root's packages.
+      'import/external-module-folders': [`${__dirname}/node_modules`],
+    },
     rules: {
       'import/no-restricted-paths': [
         'error',

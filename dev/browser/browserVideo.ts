@@ -1,6 +1,5 @@
-import * as video from 'expo-video';
-
 import type { Video } from '@/domain/services';
+import * as video from 'expo-video';
 
 const PLAYBACK_ERROR_NAMES = ['AbortError', 'NotSupportedError'];
 

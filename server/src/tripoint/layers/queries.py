@@ -107,8 +107,9 @@ def build_map_features(rows: Iterable[FeatureSummary]) -> Iterator[MapFeature]:
     yield from map(build_map_feature, sorted(groups, key=get_grid_cell))
 
 
-def get_grid_cell(rows: Sequence[FeatureSummary]) -> tuple[float, float]:
-    return rows[0].longitude // GRID_CELL_DEGREES, rows[0].latitude // GRID_CELL_DEGREES
+def get_grid_cell(rows: Sequence[FeatureSummary]) -> float:
+    """Return the cell's number, column by column. A pair would take four times the memory."""
+    return rows[0].longitude // GRID_CELL_DEGREES * 180 + rows[0].latitude // GRID_CELL_DEGREES
 
 
 def build_map_feature(rows: Sequence[FeatureSummary | StoredFeature]) -> MapFeature:

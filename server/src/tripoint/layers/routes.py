@@ -1,4 +1,5 @@
 import asyncio
+from collections.abc import Awaitable, Callable
 from datetime import timedelta
 from itertools import chain
 from typing import Annotated
@@ -24,13 +25,18 @@ SHORT_TTL = timedelta(seconds=10)
 """For responses that change without a write: aircraft expire, and sources become delayed."""
 LAYER_TOPICS = frozenset(map(get_layer_topic, LayerId))
 MAX_CONCURRENT_BUILDS = 2
-"""Bounds the memory of feature collections. More would be no faster, since they share one core."""
+"""Bounds the memory of feature and aircraft lists. More would be no faster on one core."""
 
 router = APIRouter(tags=["layers"])
 
 
 def create_build_semaphore(_: Context) -> asyncio.Semaphore:
     return asyncio.Semaphore(MAX_CONCURRENT_BUILDS)
+
+
+async def build_within_limit(context: Context, build: Callable[[], Awaitable[bytes]]) -> bytes:
+    async with context.get_singleton(create_build_semaphore):
+        return await build()
 
 
 def split_layer_ids(values: list[str]) -> list[str]:
@@ -75,13 +81,11 @@ async def list_features(
         prefix = b'{"type":"FeatureCollection","features":['
         return await asyncio.to_thread(serialize_models, prefix, chain.from_iterable(groups), b"]}")
 
-    async def build_within_limit() -> bytes:
-        async with context.get_singleton(create_build_semaphore):
-            return await build_collection()
-
     topics = [get_layer_topic(layer_id) for layer_id in layer_ids]
     key = ("features", *layer_ids)
-    return await serve_cached_response(request, key=key, topics=topics, build=build_within_limit)
+    return await serve_cached_response(
+        request, key=key, topics=topics, build=lambda: build_within_limit(context, build_collection)
+    )
 
 
 @router.get("/features/{id}", response_model=FeatureDetail)
@@ -131,6 +135,6 @@ async def list_aircraft(
         request,
         key=("aircraft", box, viewer.is_premium),
         topics=[get_layer_topic(LayerId.MILITARY_AIRCRAFT)],
-        build=build_list,
+        build=lambda: build_within_limit(context, build_list),
         ttl=SHORT_TTL,
     )

@@ -1,7 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
 import { Linking } from 'react-native';
 
+import { client } from '@/adapters/api/generated/client.gen';
 import { App } from '@/App';
 import { AppEffects } from '@/navigation/AppEffects';
 import { resetPersistedStores } from '@/state/persistedStore';
@@ -17,11 +19,22 @@ interface RenderOptions {
   services?: TestServices;
 }
 
+let requestController: AbortController;
+
 beforeEach(() => {
+  requestController = new AbortController();
+  client.setConfig({ signal: requestController.signal });
   resetPersistedStores();
   updatePreferences({ hasCompletedOnboarding: true });
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
+});
+
+// A save that is still in flight would write its result into the stores of the next test.
+afterEach(async () => {
+  cleanup();
+  requestController.abort();
+  await setImmediate();
 });
 
 /** Renders the whole app on the native component tree, and returns its services. */

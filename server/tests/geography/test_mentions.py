@@ -75,6 +75,10 @@ def test_an_ordinary_word_is_not_a_location(headline):
         "Singer Emily Boston cancels tour",
         "Actor Sydney Placeholder joins sequel",
         "Jury retires in Jackson trial",
+        "Israel Okonkwo defends his boxing title",
+        "Kenya Kowalczyk Joins Spy Thriller",
+        "Yumiko Osaka reaches the final",
+        "Chef opens bakery with daughter Sofia",
     ],
 )
 def test_a_personal_name_is_not_a_location(headline):
@@ -82,7 +86,32 @@ def test_a_personal_name_is_not_a_location(headline):
 
 
 @pytest.mark.parametrize(
-    "headline", ["New York Times raises its price", "Winger joins Athletic Dortmund on loan"]
+    ("headline", "expected"),
+    [
+        ("India-Asean talks resume", "India"),
+        ("Israel Hamas talks resume", "Israel"),
+        ("India Pakistan match postponed", "India"),
+        ("Flooded Osaka counts the cost", "Osaka"),
+        ("Georgia Senate passes budget", "Georgia"),
+        ("Judge frees the father US agents held", "United States"),
+        ("Spoleto Council bans scooters", "Spoleto"),
+    ],
+)
+def test_an_adjacent_word_alone_does_not_make_a_personal_name(headline, expected):
+    assert expected in find_names(headline)
+
+
+def test_an_acronym_is_not_a_minor_city():
+    assert find_names("Startup funding doubles in MENA") == []
+
+
+@pytest.mark.parametrize(
+    "headline",
+    [
+        "New York Times raises its price",
+        "Winger joins Athletic Dortmund on loan",
+        "Dalton Bridge reports a profit",
+    ],
 )
 def test_part_of_an_organisation_name_is_not_a_location(headline):
     assert find_names(headline) == []

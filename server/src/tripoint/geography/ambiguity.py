@@ -1,23 +1,19 @@
 """Decides whether a name in a headline is a location, or a person or an ordinary word."""
 
 from collections.abc import Sequence
-from typing import NamedTuple
 
 from tripoint.geography.gazetteer import Location, LocationKind
+from tripoint.geography.name_match import NameMatch
+from tripoint.geography.personal_names import is_followed_by_proper_noun, is_personal_name
 from tripoint.geography.regions import get_region_id
-from tripoint.geography.words import is_common_word, load_word_list, normalize_word
-
-# Title case leaves short function words in lower case.
-MAX_FUNCTION_WORD_LENGTH = 4
+from tripoint.geography.words import load_word_list, normalize_word
 
 _AMBIGUOUS_WORDS = load_word_list("ambiguous_words")
 _AMBIGUOUS_PERSONAL_NAMES = load_word_list("ambiguous_personal_names")
-_LOCATIONS_USED_AS_GIVEN_NAMES = load_word_list("locations_used_as_given_names")
-_GIVEN_NAMES = load_word_list("given_names")
-_PERSONAL_TITLES = load_word_list("personal_titles")
 _PERSONAL_NOUNS = load_word_list("personal_nouns")
 _LOCATIVE_WORDS = load_word_list("locative_prepositions", "directions", "impact_verbs")
 _SITE_NOUNS = load_word_list("site_nouns")
+_CIVIC_NOUNS = load_word_list("civic_nouns")
 _EVENT_NOUNS = load_word_list("event_nouns")
 _STATE_NOUNS = load_word_list("state_nouns")
 _TARGET_VERBS = load_word_list("target_verbs")
@@ -26,33 +22,15 @@ _POULTRY_WORDS = load_word_list("poultry_words")
 _MODIFIERS = load_word_list("modifiers", "directions", "site_nouns")
 
 
-class NameMatch(NamedTuple):
-    """A gazetteer name that spans tokens[start_index:end_index] of a headline."""
-
-    key: str
-    locations: list[Location]
-    tokens: list[str]
-    start_index: int
-    end_index: int
-
-    def get_previous_token(self, distance: int = 1) -> str:
-        index = self.start_index - distance
-        return self.tokens[index] if index >= 0 else ""
-
-    def get_next_token(self, distance: int = 1) -> str:
-        index = self.end_index + distance - 1
-        return self.tokens[index] if index < len(self.tokens) else ""
-
-
 def is_location(match: NameMatch, location: Location, other_matches: Sequence[NameMatch]) -> bool:
-    if _is_personal_name(match, location):
+    if is_personal_name(match, location, other_matches):
         return False
     if location.kind is LocationKind.CITY and _ends_longer_name(match, other_matches):
         return False
     if match.key == "turkey":
         return _POULTRY_WORDS.isdisjoint(map(normalize_word, match.tokens))
     if match.key in _AMBIGUOUS_WORDS:
-        return _has_locative_context(match) and not _is_title_case(match.tokens)
+        return _has_locative_context(match) and not match.is_in_title_case()
     if match.key in _AMBIGUOUS_PERSONAL_NAMES:
         return _has_locative_context(match) or _has_state_context(match, location, other_matches)
     return not location.is_minor or _is_minor_city_confirmed(match, location, other_matches)
@@ -61,8 +39,9 @@ def is_location(match: NameMatch, location: Location, other_matches: Sequence[Na
 def _is_minor_city_confirmed(
     match: NameMatch, city: Location, other_matches: Sequence[NameMatch]
 ) -> bool:
-    """Naming the city's region makes up for title case or for a weaker context."""
-    if _is_title_case(match.tokens):
+    """Naming the city's region makes up for ambiguous capitals or for a weaker context."""
+    is_acronym = match.tokens[match.start_index].isupper()
+    if is_acronym or _starts_longer_name(match) or match.is_in_title_case():
         return _has_locative_context(match) and _is_region_named(city, other_matches)
     has_weak_context = (
         normalize_word(match.get_previous_token()) in _TARGET_VERBS
@@ -74,6 +53,16 @@ def _is_minor_city_confirmed(
     )
 
 
+def _starts_longer_name(match: NameMatch) -> bool:
+    """Recognise "Dalton Bridge", but not "Dalton Council" or "near Dalton Bridge"."""
+    next_token = match.get_next_token()
+    return (
+        next_token.istitle()
+        and normalize_word(next_token) not in _CIVIC_NOUNS
+        and normalize_word(match.get_previous_token()) not in _LOCATIVE_WORDS
+    )
+
+
 def _ends_longer_name(match: NameMatch, other_matches: Sequence[NameMatch]) -> bool:
     """Recognise "joins Borussia Dortmund", but not "in North London" or "the Paris-Berlin line"."""
     previous_token = match.get_previous_token()
@@ -82,39 +71,16 @@ def _ends_longer_name(match: NameMatch, other_matches: Sequence[NameMatch]) -> b
         and match.get_previous_token(2).isalnum()
         and normalize_word(previous_token) not in _MODIFIERS
         and all(other.end_index != match.start_index for other in other_matches)
-        and not _is_title_case(match.tokens)
+        and not match.is_in_title_case()
         and not _has_locative_context(match)
     )
-
-
-def _is_personal_name(match: NameMatch, location: Location) -> bool:
-    """Recognise a title or given name before the match, or a surname after it."""
-    if match.key in _LOCATIONS_USED_AS_GIVEN_NAMES and _is_followed_by_proper_noun(match):
-        return True
-    previous_token = match.get_previous_token()
-    if not previous_token.istitle():
-        return False
-    # A title can precede a country in title case: "Envoy Tells President China Is Ready".
-    can_follow_title = location.kind is LocationKind.CITY or match.key in _AMBIGUOUS_PERSONAL_NAMES
-    previous_word = normalize_word(previous_token)
-    return previous_word in _GIVEN_NAMES or (can_follow_title and previous_word in _PERSONAL_TITLES)
-
-
-def _is_followed_by_proper_noun(match: NameMatch) -> bool:
-    next_token = match.get_next_token()
-    next_word = normalize_word(next_token)
-    if next_word in _SITE_NOUNS or next_word in _EVENT_NOUNS:
-        return False
-    if _is_title_case(match.tokens):
-        return next_token.istitle() and not is_common_word(next_word, "en")
-    return next_token.istitle()
 
 
 def _has_locative_context(match: NameMatch) -> bool:
     """Recognise "in Nice", "city of Nice" and "Nice airport", but not "in Jackson trial"."""
     previous_word = normalize_word(match.get_previous_token())
     next_word = normalize_word(match.get_next_token())
-    if next_word in _PERSONAL_NOUNS or _is_followed_by_proper_noun(match):
+    if next_word in _PERSONAL_NOUNS or is_followed_by_proper_noun(match):
         return False
     if previous_word in _LOCATIVE_WORDS:
         return True
@@ -142,9 +108,3 @@ def _is_region_named(location: Location, other_matches: Sequence[NameMatch]) -> 
         for match in other_matches
         for other in match.locations
     )
-
-
-def _is_title_case(tokens: Sequence[str]) -> bool:
-    """Return whether capitals carry no information, because every long word has one."""
-    long_words = [token for token in tokens[1:] if len(token) > MAX_FUNCTION_WORD_LENGTH]
-    return len(long_words) > 1 and not any(word.islower() for word in long_words)

@@ -2,9 +2,11 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from itertools import islice
 
-from tripoint.geography.ambiguity import NameMatch, is_location
+from tripoint.geography.ambiguity import is_location
 from tripoint.geography.gazetteer import Location, LocationKind, load_gazetteer
+from tripoint.geography.name_match import NameMatch
 from tripoint.geography.words import TOKEN_PATTERN, load_word_list, normalize_word
 
 # Favours a namesake in a country that the headline names: enough for Tripoli in Lebanon, but
@@ -39,10 +41,10 @@ class Mention:
 
 def find_mentions(headline: str) -> list[Mention]:
     """Return the mentions in reading order. `headline` must keep its capitals."""
-    matches = list(_match_names(TOKEN_PATTERN.findall(headline)))
+    matches = list(_match_names(headline))
     if not matches:
         return []
-    token_matches = list(TOKEN_PATTERN.finditer(headline))
+    token_matches = list(islice(TOKEN_PATTERN.finditer(headline), matches[-1].end_index))
     mentions = []
     for match in matches:
         location = _resolve_match(match, [other for other in matches if other.key != match.key])
@@ -52,14 +54,15 @@ def find_mentions(headline: str) -> list[Mention]:
     return mentions
 
 
-def _match_names(tokens: list[str]) -> Iterator[NameMatch]:
+def _match_names(headline: str) -> Iterator[NameMatch]:
     """Yield the gazetteer names that start with a capital. "US" matches, but "Us" does not."""
     gazetteer = load_gazetteer()
+    tokens = TOKEN_PATTERN.findall(headline)
     start_indexes = [index for index, token in enumerate(tokens) if token[0].isupper()]
     for key, start_index, end_index in gazetteer.names.find_phrases(tokens, start_indexes):
         locations = gazetteer.names.values_by_key[key]
         if locations and (key not in gazetteer.acronym_keys or tokens[start_index].isupper()):
-            yield NameMatch(key, locations, tokens, start_index, end_index)
+            yield NameMatch(key, locations, headline, tokens, start_index, end_index)
 
 
 def _resolve_match(match: NameMatch, other_matches: Sequence[NameMatch]) -> Location | None:

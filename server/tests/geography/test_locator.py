@@ -30,6 +30,8 @@ def test_a_story_that_names_no_location_has_no_geography(headlines):
         ("France sends aid after Morocco earthquake", "Morocco"),
         ("British tourist rescued in Peru", "Peru"),
         ("Israeli strike kills five in the occupied West Bank", "West Bank, Palestine"),
+        ("US student leaves Peru after acquittal", "Peru"),
+        ("Austria arrests Syrian war veteran", "Austria"),
     ],
 )
 def test_the_pin_is_where_it_happened_and_not_the_actor(headline, expected):
@@ -42,6 +44,40 @@ def test_the_pin_is_where_it_happened_and_not_the_actor(headline, expected):
 )
 def test_an_actor_abroad_or_an_affiliation_gives_no_pin(headline):
     assert find_pin(headline) is None
+
+
+@pytest.mark.parametrize(
+    "headline", ["Singer apologises for Taiwan remarks", "College suspends six over Gaza protest"]
+)
+def test_a_topic_gives_no_pin(headline):
+    assert find_pin(headline) is None
+
+
+def test_a_protest_is_pinned_in_its_own_country():
+    assert find_pin("Kenya protests enter a third day").name == "Kenya"
+
+
+@pytest.mark.parametrize(
+    "headline",
+    ["Syrian refugee opens bakery", "Judge halts deportation of Cubans", "Ten Italian recipes"],
+)
+def test_a_country_of_origin_gives_no_pin(headline):
+    assert find_pin(headline) is None
+
+
+def test_a_comparison_gives_no_pin():
+    assert find_pin("Weekend to be hotter than Athens") is None
+
+
+def test_an_unpinned_country_still_gives_its_region():
+    assert locate_story(["Singer apologises for Taiwan remarks"]).region_ids == ("east_asia",)
+
+
+@pytest.mark.parametrize(
+    "headline", ["Chile celebrates win over Scotland", "Chile cuts ties with Moscow"]
+)
+def test_a_country_outranks_its_opponent(headline):
+    assert find_pin(headline).name == "Chile"
 
 
 def test_a_capital_that_speaks_stands_for_its_country():

@@ -1,11 +1,12 @@
 """Scores how likely a mention is to be where the event happened, rather than who acted."""
 
-from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
+from tripoint.geography.exclusions import is_excluded
 from tripoint.geography.gazetteer import Location, LocationKind
-from tripoint.geography.mentions import Mention, find_mentions
-from tripoint.geography.words import load_word_list, split_words
+from tripoint.geography.mention_context import MentionContext, list_contexts
+from tripoint.geography.mentions import find_mentions
+from tripoint.geography.words import load_word_list
 
 # Countries are often actors, and demonyms usually are; cities, areas and waters seldom act.
 BASE_SCORES = {
@@ -18,7 +19,7 @@ BASE_SCORES = {
 }
 LOCATIVE_BONUS = 6  # "in Sudan"
 TARGET_VERB_BONUS = 4  # "hits Sudan"
-SITE_BONUS = 3  # "Sudanese airport", "Sudan floods"
+SITE_BONUS = 3  # "Sudanese airport", "Sudan floods", "Sudan jails"
 TARGET_PREPOSITION_BONUS = 2  # "on Sudan"
 INDIRECT_SCORE = 2  # "Khartoum says", "Sudanese minister", "amid Sudan war"
 # A small city may be the namesake of an unlisted one, so a different named country outranks it.
@@ -33,23 +34,16 @@ _SITE_NOUNS = load_word_list("site_nouns")
 _EVENT_NOUNS = load_word_list("event_nouns")
 _STATE_NOUNS = load_word_list("state_nouns")
 _ACTOR_VERBS = load_word_list("actor_verbs")
-_EXPEDITIONARY_NOUNS = load_word_list("expeditionary_nouns")
-_AFFILIATION_PREFIXES = load_word_list("affiliation_prefixes")
-_AFFILIATION_SUFFIXES = load_word_list("affiliation_suffixes")
+_ACTOR_NOUNS = load_word_list("actor_nouns", "expeditionary_nouns")
+_DOMESTIC_VERBS = load_word_list("domestic_verbs")
+_OPPONENT_PHRASES = load_word_list("opponent_phrases")
+_MIGRATION_WORDS = load_word_list("migration_words")
 
 
 class ScoredLocation(NamedTuple):
     location: Location
     # Zero for a location that must not be pinned.
     score: int
-
-
-class MentionContext(NamedTuple):
-    # The preposition or verb whose object the mention is, ignoring modifiers.
-    governor: str
-    previous_word: str
-    next_word: str
-    second_next_word: str
 
 
 def score_locations(headline: str) -> list[ScoredLocation]:
@@ -62,44 +56,33 @@ def score_locations(headline: str) -> list[ScoredLocation]:
             if mention.country_code in confirmed_codes
             else UNCONFIRMED_CITY_SCORE,
         )
-        for mention, context in zip(mentions, _list_contexts(headline, mentions), strict=True)
+        for mention, context in zip(mentions, list_contexts(headline, mentions), strict=True)
     ]
 
 
-def _list_contexts(headline: str, mentions: Sequence[Mention]) -> Iterator[MentionContext]:
-    """Skip earlier mentions, so that "in" governs both names of "in Ukraine's Odesa"."""
-    previous_words = [""]
-    start = 0
-    for mention in mentions:
-        previous_words += split_words(headline[start : mention.start])
-        start = mention.end
-        governor = next(word for word in reversed(previous_words) if word not in _MODIFIERS)
-        next_words = [*split_words(headline[mention.end :]), "", ""]
-        yield MentionContext(governor, previous_words[-1], next_words[0], next_words[1])
-
-
 def _score_location(location: Location, context: MentionContext) -> int:
-    if _is_affiliation(location, context):
+    if is_excluded(location, context):
         return 0
     if location.kind is LocationKind.DEMONYM:
         return _score_demonym(context)
-    if _is_actor(location, context) or context.governor in _BACKGROUND_PREPOSITIONS:
+    if _is_actor(location, context) or _is_background(context):
         return INDIRECT_SCORE
     is_site = context.next_word in _SITE_NOUNS or context.next_word in _EVENT_NOUNS
-    site_bonus = SITE_BONUS if is_site else 0
+    is_domestic = location.kind is LocationKind.COUNTRY and context.next_word in _DOMESTIC_VERBS
+    site_bonus = SITE_BONUS if is_site or is_domestic else 0
     return BASE_SCORES[location.kind] + site_bonus + _compute_governor_bonus(context)
 
 
-def _is_affiliation(location: Location, context: MentionContext) -> bool:
-    return context.previous_word in _AFFILIATION_PREFIXES or (
-        location.is_national and context.next_word in _AFFILIATION_SUFFIXES
+def _is_background(context: MentionContext) -> bool:
+    return (
+        context.governor in _BACKGROUND_PREPOSITIONS or context.governor_phrase in _OPPONENT_PHRASES
     )
 
 
 def _is_actor(location: Location, context: MentionContext) -> bool:
     if context.governor in _LOCATIVE_PREPOSITIONS or context.governor in _TARGET_VERBS:
         return False
-    if location.kind is LocationKind.COUNTRY and context.next_word in _EXPEDITIONARY_NOUNS:
+    if location.kind is LocationKind.COUNTRY and context.next_word in _ACTOR_NOUNS:
         return True
     can_act = location.kind is LocationKind.COUNTRY or location.is_capital
     is_object = context.governor in _TARGET_PREPOSITIONS
@@ -108,14 +91,13 @@ def _is_actor(location: Location, context: MentionContext) -> bool:
 
 def _score_demonym(context: MentionContext) -> int:
     """A demonym locates an event mainly through its noun: "at a German (cargo) airport"."""
-    if context.next_word in _EXPEDITIONARY_NOUNS:
-        return 0
     is_site = context.next_word in _SITE_NOUNS or context.second_next_word in _SITE_NOUNS
     if is_site or context.next_word in _EVENT_NOUNS:
         return BASE_SCORES[LocationKind.COUNTRY] + SITE_BONUS + _compute_governor_bonus(context)
     if context.next_word in _STATE_NOUNS:
         return INDIRECT_SCORE
-    return BASE_SCORES[LocationKind.DEMONYM]
+    is_abroad = not _MIGRATION_WORDS.isdisjoint(context.headline_words)
+    return 0 if is_abroad else BASE_SCORES[LocationKind.DEMONYM]
 
 
 def _compute_governor_bonus(context: MentionContext) -> int:

@@ -141,6 +141,8 @@ def test_context_makes_an_ambiguous_name_a_location(headline, expected):
         ("Tornado damages Paris, Texas", "US"),
         ("Snow closes schools in London, Ontario", "CA"),
         ("Valencia braces for storms", "ES"),
+        ("Gloucester braces for storms", "GB"),
+        ("Protest in Westminster", "GB"),
         ("Georgia governor signs budget", "US"),
         ("Georgia suspends EU talks", "GE"),
     ],

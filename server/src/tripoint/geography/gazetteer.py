@@ -27,6 +27,8 @@ HOME_REGION_FACTOR = 3
 # Below this prominence, too many cities share their name with a person, a company or a word.
 # Capitals and the cities in cities.tsv are raised to it.
 MIN_MAJOR_PROMINENCE = 300_000
+# A city in cities.tsv is in the news more often than a namesake of its size.
+LISTED_CITY_FACTOR = 2
 
 TRANSLATED_LANGUAGES = ("de", "es", "fr", "it", "nl", "pl", "pt", "ro", "ru", "tr", "uk")
 # Translations of small countries' names collide with English words ("Island", "Grenade").
@@ -150,18 +152,23 @@ def _list_cities() -> Iterator[NamedLocation]:
     for city in load_cities():
         overrides = overrides_by_city.get((city.name, city.country_code), defaultdict(str))
         is_capital = (build_key(city.name), city.country_code) in capitals
-        is_notable = is_capital or bool(overrides)
+        is_listed = (city.name, city.country_code) in overrides_by_city
         location = Location(
             name=overrides["name"] or city.name,
             kind=LocationKind.CITY,
             country_code=city.country_code,
             latitude=city.latitude,
             longitude=city.longitude,
-            prominence=max(_weigh_population(city), MIN_MAJOR_PROMINENCE if is_notable else 0),
+            prominence=_compute_prominence(city, is_capital=is_capital, is_listed=is_listed),
             us_state_code=city.subdivision_code if city.country_code == "US" else None,
             is_capital=is_capital,
         )
         yield location, [city.name, *split_list(f"{overrides['name']}, {overrides['aliases']}")]
+
+
+def _compute_prominence(city: City, *, is_capital: bool, is_listed: bool) -> int:
+    min_prominence = MIN_MAJOR_PROMINENCE if is_capital or is_listed else 0
+    return max(_weigh_population(city), min_prominence) * (LISTED_CITY_FACTOR if is_listed else 1)
 
 
 def _weigh_population(city: City) -> int:

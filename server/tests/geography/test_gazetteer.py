@@ -4,6 +4,7 @@ from tripoint.geography.cities import load_cities
 from tripoint.geography.countries import get_country
 from tripoint.geography.data_files import read_data_table
 from tripoint.geography.gazetteer import LocationKind, load_gazetteer
+from tripoint.geography.venues import find_venue_cities
 
 
 def list_locations():
@@ -17,6 +18,14 @@ def test_every_city_override_names_a_geonames_city():
     }
 
     assert overrides - cities == set()
+
+
+def test_every_venue_names_a_gazetteer_city():
+    venues = read_data_table("venues.tsv")
+
+    cities = [city for row in venues for city in find_venue_cities(f"Talks at {row['name']}")]
+
+    assert [city.name for city in cities] == [row["city"] for row in venues]
 
 
 def test_every_country_code_is_known():

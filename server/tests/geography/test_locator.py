@@ -134,6 +134,42 @@ def test_the_majority_of_headlines_decides_the_country():
     assert pin.name == "Chile"
 
 
+def test_another_headline_can_show_that_a_city_is_a_surname():
+    assert find_pin("Osaka reaches the final", "Yumiko Osaka wins in straight sets") is None
+
+
+def test_a_locative_context_keeps_a_city_that_is_also_a_surname():
+    assert find_pin("Final opens in Osaka", "Yumiko Osaka wins").name == "Osaka, Japan"
+
+
+def test_another_headline_can_choose_between_namesakes():
+    pin = find_pin("Protests in Georgia", "Arrests in Georgia", "Tbilisi closes its schools")
+
+    assert pin.country_code == "GE"
+
+
+def test_one_headline_cannot_choose_a_namesake_without_another_location():
+    pin = find_pin("Raid in Georgia", "Arrests in Georgia", "Minister criticises Georgia raid")
+
+    assert pin.country_code == "US"
+
+
+def test_equally_prominent_namesakes_give_no_pin():
+    assert find_pin("Schools close in Punjab") is None
+
+
+def test_a_city_chooses_between_equally_prominent_namesakes():
+    assert find_pin("Lahore swelters as schools close in Punjab").country_code == "PK"
+
+
+def test_an_event_at_a_venue_is_pinned_in_its_city():
+    assert find_pin("Kenya signs accord at the White House").name == "Washington, United States"
+
+
+def test_a_venue_that_speaks_gives_no_pin():
+    assert find_pin("White House denies report") is None
+
+
 def test_one_local_angle_does_not_move_a_national_story():
     headlines = ["Rail strike begins in Germany"] * 5 + ["Hamburg braces for rail strike"]
 

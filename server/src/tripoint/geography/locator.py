@@ -7,7 +7,8 @@ from dataclasses import dataclass
 from tripoint.geography.countries import Country, get_country
 from tripoint.geography.gazetteer import Location, LocationKind
 from tripoint.geography.regions import RegionId, get_region_id
-from tripoint.geography.scoring import INDIRECT_SCORE, ScoredLocation, score_locations
+from tripoint.geography.scoring import INDIRECT_SCORE, ScoredLocation
+from tripoint.geography.story_context import has_tied_namesake, score_story_locations
 
 # A city or an area replaces its country as the pin only with this share of the country's score,
 # so that one headline's local angle does not move a national story.
@@ -32,7 +33,7 @@ class StoryGeography:
 
 
 def locate_story(headlines: Iterable[str]) -> StoryGeography:
-    scored_headlines = [score_locations(headline) for headline in headlines]
+    scored_headlines = score_story_locations(list(headlines))
     locations = [item.location for items in scored_headlines for item in items]
     country_codes = {location.country_code for location in locations if location.country_code}
     # A sea or a strait is in the region of its first coastal country.
@@ -61,8 +62,21 @@ def _choose_pin(
     territory, total_score = total_scores.most_common(1)[0]
     if isinstance(territory, Location):
         return _build_water_pin(territory, country_codes)
+    if not _is_country_confirmed(scored_headlines, territory):
+        return None
     specific_location = _find_specific_location(scored_headlines, territory, total_score)
     return _build_land_pin(territory, specific_location)
+
+
+def _is_country_confirmed(
+    scored_headlines: Sequence[list[ScoredLocation]], country: Country
+) -> bool:
+    """Return False when each name in `country` is as likely to be elsewhere, as "Punjab" is."""
+    return any(
+        location.country_code == country.code and not has_tied_namesake(location)
+        for scored_locations in scored_headlines
+        for location, _ in scored_locations
+    )
 
 
 def _find_specific_location(

@@ -7,6 +7,7 @@ from itertools import islice
 from tripoint.geography.ambiguity import is_location
 from tripoint.geography.gazetteer import Location, LocationKind, load_gazetteer
 from tripoint.geography.name_match import NameMatch
+from tripoint.geography.personal_names import is_personal_name
 from tripoint.geography.words import TOKEN_PATTERN, load_word_list, normalize_word
 
 # Favours a namesake in a country that the headline names: enough for Tripoli in Lebanon, but
@@ -52,6 +53,17 @@ def find_mentions(headline: str) -> list[Mention]:
             start = token_matches[match.start_index].start()
             mentions.append(Mention(start, token_matches[match.end_index - 1].end(), location))
     return mentions
+
+
+def find_personal_names(headline: str) -> list[Location]:
+    """Return the locations whose names `headline` uses for a person."""
+    matches = list(_match_names(headline))
+    return [
+        location
+        for match in matches
+        for location in match.locations
+        if is_personal_name(match, location, matches)
+    ]
 
 
 def _match_names(headline: str) -> Iterator[NameMatch]:

@@ -6,6 +6,7 @@ from tripoint.geography.exclusions import is_excluded
 from tripoint.geography.gazetteer import Location, LocationKind
 from tripoint.geography.mention_context import MentionContext, list_contexts
 from tripoint.geography.mentions import find_mentions
+from tripoint.geography.venues import find_venue_cities
 from tripoint.geography.words import load_word_list
 
 # Countries are often actors, and demonyms usually are; cities, areas and waters seldom act.
@@ -24,6 +25,7 @@ TARGET_PREPOSITION_BONUS = 2  # "on Sudan"
 INDIRECT_SCORE = 2  # "Khartoum says", "Sudanese minister", "amid Sudan war"
 # A small city may be the namesake of an unlisted one, so a different named country outranks it.
 UNCONFIRMED_CITY_SCORE = 3
+VENUE_SCORE = 10  # "at the White House"
 
 _LOCATIVE_PREPOSITIONS = load_word_list("locative_prepositions")
 _TARGET_PREPOSITIONS = load_word_list("target_prepositions")
@@ -49,7 +51,7 @@ class ScoredLocation(NamedTuple):
 def score_locations(headline: str) -> list[ScoredLocation]:
     mentions = find_mentions(headline)
     confirmed_codes = {item.country_code for item in mentions if not item.location.is_minor}
-    return [
+    scored_mentions = [
         ScoredLocation(
             mention.location,
             _score_location(mention.location, context)
@@ -58,6 +60,8 @@ def score_locations(headline: str) -> list[ScoredLocation]:
         )
         for mention, context in zip(mentions, list_contexts(headline, mentions), strict=True)
     ]
+    scored_venues = [ScoredLocation(city, VENUE_SCORE) for city in find_venue_cities(headline)]
+    return scored_mentions + scored_venues
 
 
 def _score_location(location: Location, context: MentionContext) -> int:

@@ -1,12 +1,13 @@
 from dataclasses import replace
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from sqlmodel import select
 
 from tests.support.articles import FERRY_TITLES, build_test_articles, commit_articles
 from tests.support.stories import create_story
-from tripoint.briefs.analysis.writing import write_due_analyses
+from tripoint.briefs.analysis.writing import write_analysis_batch, write_due_analyses
 from tripoint.news.tables import Story
 
 
@@ -86,3 +87,18 @@ async def test_analysis_quotes_the_corrected_figure_of_a_retitled_article(contex
 
     async with context.begin_transaction() as session:
         assert "kills 9" in await session.scalar(select(Story.analysis))
+
+
+async def test_analysis_is_rewritten_when_a_cited_source_is_replaced(context):
+    story = await create_story(
+        context, analysis="Earlier", analysis_source_count=3, analysis_source_ids=[uuid4()]
+    )
+
+    assert await analyze_story(context, story) != "Earlier"
+
+
+async def test_current_analysis_is_not_rewritten(context):
+    await commit_articles(context, build_test_articles(FERRY_TITLES))
+    await write_due_analyses(context)
+
+    assert await write_analysis_batch(context) == 0

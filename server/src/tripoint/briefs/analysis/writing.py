@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, exists, select
+from sqlmodel import col, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tripoint.briefs.analysis.compilation import compile_analysis
@@ -67,7 +67,10 @@ async def list_due_stories(session: AsyncSession, now: datetime, limit: int) -> 
         # Another worker's clock may be ahead, which would keep the story due after its rewrite.
         col(StorySource.retitled_at) <= now,
     )
-    is_due = col(Story.analysis).is_(None) | has_grown | has_shrunk | was_retitled
+    source_ids = select(func.array_agg(StorySource.id)).where(StorySource.story_id == Story.id)
+    cites_removed_source = ~source_ids.scalar_subquery().bool_op("@>")(Story.analysis_source_ids)
+    is_outdated = has_grown | has_shrunk | was_retitled | cites_removed_source
+    is_due = col(Story.analysis).is_(None) | is_outdated
     statement = (
         select(Story)
         .where(is_story_visible(now), is_due)

@@ -7,6 +7,7 @@ from uuid import UUID
 from tripoint.news.articles import Article
 from tripoint.news.clustering.index import StoryIndex
 from tripoint.news.clustering.pipeline import ingest_articles
+from tripoint.news.clustering.thresholds import BUSY_CLUSTER_COUNT
 from tripoint.news.outlets import Feed
 from tripoint.news.storage import store_articles
 
@@ -17,6 +18,10 @@ FERRY_TITLES = [
     "4 dead after ferry sinks off Lombok",
     "Lombok ferry sinks, leaving 4 dead",
 ]
+
+LOOSE_TITLE = (
+    "Lombok ferry sinking: grieving relatives blame operator, inspectors, harbour rules, greed"
+)
 
 _article_numbers = count(1)
 
@@ -69,6 +74,12 @@ def cluster_articles(articles, language="en"):
     for article in articles:
         ingest_articles(index, [article], article.published_at)
     return list(index.clusters.values())
+
+
+def list_busy_stories(articles):
+    """Return the stories that `articles` verify among as much other news as a busy index holds."""
+    other_news = build_test_articles(["Unrelated item"] * BUSY_CLUSTER_COUNT)
+    return [item for item in cluster_articles([*other_news, *articles]) if item.is_verified]
 
 
 async def commit_articles(context, articles, language="en"):

@@ -11,6 +11,7 @@ from tests.support.articles import build_test_article, build_test_articles, clus
         ("Ferry sinking kills 30 off Lombok", "Ferry sinking kills 38 off Lombok"),
         ("Turkey raises minimum wage", "Türkiye raises its minimum wage"),
         ("Earthquake struck Japan", "Japanese coast hit by quake"),
+        ("Novex fined $2.5bn", "Novex fined $2.5 billion"),
         ("E.U. fines chipmaker", "Chipmaker fined by EU"),
         ("Strong earthquake hits Japan", "Strong earthquake hits Japan, no tsunami expected"),
         ("Inspectors agree monitoring schedule", "Negotiators agree monitoring schedule"),

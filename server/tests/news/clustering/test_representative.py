@@ -4,11 +4,13 @@ import pytest
 
 from tests.support.articles import (
     FERRY_TITLES,
+    LOOSE_TITLE,
     NOW,
     build_test_article,
     build_test_articles,
     cluster_articles,
 )
+from tripoint.news.clustering.pipeline import build_member
 from tripoint.news.clustering.representative import choose_headline, count_story_sources
 from tripoint.news.tables import DuplicateReason
 
@@ -70,3 +72,29 @@ def test_related_articles_never_supply_the_headline():
     [story] = cluster_articles(build_test_articles(PAYMENT_TITLES + related_titles))
 
     assert choose_headline(story) in PAYMENT_TITLES
+
+
+def test_shows_a_higher_toll_from_the_next_day():
+    articles = build_test_articles(FERRY_TITLES, age_hours=23)
+    update = build_test_article("1,200 dead in Lombok ferry sinking as divers reach wreck")
+
+    [story] = cluster_articles([*articles, update])
+
+    assert choose_headline(story) == update.title
+
+
+def test_follow_up_on_the_next_day_is_not_counted():
+    articles = build_test_articles(FERRY_TITLES, age_hours=20)
+
+    [story] = cluster_articles([*articles, build_test_article(LOOSE_TITLE)])
+
+    assert count_story_sources(story).independent_articles == articles
+
+
+def test_stored_article_without_tokens_is_not_counted():
+    [story] = cluster_articles(build_test_articles(FERRY_TITLES))
+    member = build_member(build_test_article("Shocking footage of the moment"), "en")
+
+    source_count = count_story_sources(replace(story, members=[*story.members, member]))
+
+    assert source_count.independent_articles == story.articles

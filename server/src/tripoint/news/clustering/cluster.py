@@ -14,7 +14,7 @@ from tripoint.news.clustering.terms import Terms
 COMMENTARY_SECTION_PATTERN = re.compile(r"/(?:opinions?|comment\w*|editorials?|live|liveblog)/")
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, eq=False, slots=True)
 class Member:
     article: Article
     terms: Terms
@@ -54,3 +54,7 @@ class Cluster:
     @property
     def is_verified(self) -> bool:
         return bool(self.quorum_ids)
+
+    @property
+    def quorum(self) -> list[Member]:
+        return [member for member in self.members if member.article.id in self.quorum_ids]

@@ -4,10 +4,13 @@ from collections import Counter
 from collections.abc import Sequence
 
 from tripoint.geography.gazetteer import LocationKind
-from tripoint.news.clustering.terms import Terms
+from tripoint.news.clustering.terms import Terms, is_figure
 
 MIN_CONTRADICTING_SHARE = 0.25
 """At or below this share of a story's headlines, a location or an opposite is a side issue."""
+
+TEMPLATE_TOKEN_COUNT = 2
+"""The equal tokens, usually a verb and its object, that make two headlines one template."""
 
 Headlines = Sequence[Terms]
 
@@ -20,6 +23,18 @@ def has_conflict(left: Headlines, right: Headlines) -> bool:
         or has_conflicting_substitution(left, right)
         or is_contradicted(left, right)
         or is_contradicted(right, left)
+    )
+
+
+def has_other_subject(left: Terms, right: Terms) -> bool:
+    """Detect one template after another first word, whose capital cannot show if it is a name."""
+    left_subject, *left_rest = left.ordered_tokens
+    right_subject, *right_rest = right.ordered_tokens
+    return (
+        left_subject in left.action_tokens - right.tokens
+        and right_subject in right.action_tokens - left.tokens
+        and not (is_figure(left_subject) or is_figure(right_subject))
+        and left_rest[:TEMPLATE_TOKEN_COUNT] == right_rest[:TEMPLATE_TOKEN_COUNT]
     )
 
 

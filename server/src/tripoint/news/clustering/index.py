@@ -68,3 +68,11 @@ class StoryIndex:
         corpus_size = max(len(self._clusters_by_url), MIN_CORPUS_SIZE)
         get_frequency = self._document_frequencies.get
         return {token: math.log1p(corpus_size / (get_frequency(token, 0) + 1)) for token in tokens}
+
+    def compute_rarities(self, tokens: Iterable[str]) -> dict[str, float]:
+        """Like IDF, but counts stories, so that wide coverage does not devalue an event's words."""
+        story_counts = {token: len(self._clusters_by_token.get(token, ())) for token in tokens}
+        return {
+            token: math.log1p(MIN_CORPUS_SIZE / max(count, 1))
+            for token, count in story_counts.items()
+        }

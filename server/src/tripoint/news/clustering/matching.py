@@ -2,15 +2,14 @@
 
 import math
 from datetime import timedelta
+from statistics import fmean
 
+from tripoint.news.clustering.agreement import score_agreement
 from tripoint.news.clustering.cluster import Cluster, Member
 from tripoint.news.clustering.conflicts import has_conflict
 from tripoint.news.clustering.index import StoryIndex
 from tripoint.news.clustering.terms import Terms
-from tripoint.news.clustering.thresholds import get_thresholds
-
-MATCH_WINDOW = timedelta(hours=24)
-"""The longest time between a headline and the headline that it matches."""
+from tripoint.news.clustering.thresholds import MATCH_WINDOW, get_thresholds
 
 MAX_STORY_DURATION = timedelta(hours=48)
 """Without it, the daily events of a long topic chain into one story."""
@@ -21,10 +20,7 @@ MIN_OVERLAP = 0.6
 MIN_SHARED_TOKEN_COUNT = 3
 """Two shared tokens are often only a person's name."""
 
-MIN_ACTION_TOKEN_COUNT = 2
-"""Names and one other word, such as "talks" or "primary", describe a topic and not an event."""
-
-MIN_VERIFIED_MERGE_COSINE = 0.5
+MIN_VERIFIED_MERGE_COSINE = 0.4
 """Averaging makes the centroids of large stories on one topic alike, so they need more."""
 
 
@@ -37,7 +33,7 @@ def find_matches(index: StoryIndex, incoming: Cluster) -> list[Cluster]:
         if is_concurrent(incoming, cluster)
         and any(is_similar(incoming.members[0], member) for member in cluster.members)
         and (cosine := compute_cosine(index, incoming, cluster)) >= min_cosine
-        and is_compatible(incoming, cluster)
+        and is_compatible(index, incoming, cluster)
     }
     return sorted(scores, key=lambda cluster: (-scores[cluster], cluster.articles[0].url))
 
@@ -48,7 +44,7 @@ def can_merge(index: StoryIndex, left: Cluster, right: Cluster) -> bool:
     min_cosine = (
         MIN_VERIFIED_MERGE_COSINE if are_both_verified else get_thresholds(index).match_cosine
     )
-    return cosine >= min_cosine and is_concurrent(left, right) and is_compatible(left, right)
+    return cosine >= min_cosine and is_concurrent(left, right) and is_compatible(index, left, right)
 
 
 def is_concurrent(left: Cluster, right: Cluster) -> bool:
@@ -57,10 +53,23 @@ def is_concurrent(left: Cluster, right: Cluster) -> bool:
     return gap <= MATCH_WINDOW and duration <= MAX_STORY_DURATION
 
 
-def is_compatible(left: Cluster, right: Cluster) -> bool:
-    return not has_conflict(
-        [member.terms for member in left.members], [member.terms for member in right.members]
+def is_compatible(index: StoryIndex, left: Cluster, right: Cluster) -> bool:
+    return (
+        is_admitted(index, left, right)
+        and is_admitted(index, right, left)
+        and not has_conflict(*([member.terms for member in item.members] for item in (left, right)))
     )
+
+
+def is_admitted(index: StoryIndex, incoming: Cluster, story: Cluster) -> bool:
+    """Keep later developments out of a verified story, so that they can verify by themselves."""
+    if not story.is_verified:
+        return True
+    agreement = fmean(
+        score_agreement(member, story.quorum, rarities={})
+        for member in incoming.quorum or incoming.members
+    )
+    return agreement >= get_thresholds(index).join_agreement
 
 
 def is_similar(left: Member, right: Member) -> bool:
@@ -73,12 +82,12 @@ def is_similar(left: Member, right: Member) -> bool:
     return (
         has_overlap
         and abs(left.article.published_at - right.article.published_at) <= MATCH_WINDOW
-        and count_shared_actions(left.terms, right.terms) > 0
+        and has_shared_action(left.terms, right.terms)
     )
 
 
-def count_shared_actions(left: Terms, right: Terms) -> int:
-    return len(left.action_tokens & right.action_tokens)
+def has_shared_action(left: Terms, right: Terms) -> bool:
+    return not left.action_tokens.isdisjoint(right.action_tokens)
 
 
 def is_overlapping(left: frozenset[str], right: frozenset[str]) -> bool:

@@ -9,8 +9,9 @@ from tripoint.news.articles import Article
 from tripoint.news.clustering.cluster import Cluster, Member
 from tripoint.news.clustering.conflicts import has_conflict
 from tripoint.news.clustering.index import StoryIndex
-from tripoint.news.clustering.matching import MATCH_WINDOW, can_merge, find_matches, is_overlapping
+from tripoint.news.clustering.matching import can_merge, find_matches, is_overlapping
 from tripoint.news.clustering.terms import Terms
+from tripoint.news.clustering.thresholds import MATCH_WINDOW
 from tripoint.news.clustering.verification import verify_cluster
 from tripoint.news.visibility import STORY_LIFETIME
 
@@ -41,7 +42,10 @@ def add_member(index: StoryIndex, member: Member) -> set[UUID]:
         if not joined_clusters or can_merge(index, cluster, match):
             cluster = merge_clusters(match, cluster)
             joined_clusters.append(match)
-    return replace_clusters(index, joined_clusters, cluster)
+    # Until the second of the joined clusters starts, all articles are from the first.
+    start_times = sorted(joined.first_seen for joined in joined_clusters)
+    changed_from = min([member.article.published_at, *start_times[1:]])
+    return replace_clusters(index, joined_clusters, verify_cluster(index, cluster, changed_from))
 
 
 def merge_clusters(left: Cluster, right: Cluster) -> Cluster:
@@ -50,13 +54,21 @@ def merge_clusters(left: Cluster, right: Cluster) -> Cluster:
         [right, left], key=lambda cluster: (cluster.is_verified, len(cluster.members))
     )
     merged_ids = [*survivor.merged_ids, *absorbed.merged_ids]
+    quorum_ids = survivor.quorum_ids
     if absorbed.is_verified:
         merged_ids.append(absorbed.id)
-    return replace(survivor, members=[*left.members, *right.members], merged_ids=merged_ids)
+        quorum_ids = min(survivor, absorbed, key=lambda cluster: cluster.first_seen).quorum_ids
+    return Cluster(survivor.id, [*left.members, *right.members], merged_ids, quorum_ids)
 
 
-def replace_clusters(index: StoryIndex, outdated: list[Cluster], cluster: Cluster) -> set[UUID]:
-    replacements = verify_cluster(index, cluster)
+def replace_members(index: StoryIndex, cluster: Cluster, members: list[Member]) -> set[UUID]:
+    revised = replace(cluster, members=members)
+    return replace_clusters(index, [cluster], verify_cluster(index, revised, revised.first_seen))
+
+
+def replace_clusters(
+    index: StoryIndex, outdated: list[Cluster], replacements: list[Cluster]
+) -> set[UUID]:
     for item in outdated:
         index.remove_cluster(item)
     for item in replacements:
@@ -82,10 +94,8 @@ def retitle_article(
         index.remove_cluster(cluster)
         return {cluster.id} | add_member(index, current)
     if is_rewording(previous.terms, current.terms):
-        members = [*other_members, current]
-        return replace_clusters(index, [cluster], replace(cluster, members=members))
-    changed_ids = replace_clusters(index, [cluster], replace(cluster, members=other_members))
-    return changed_ids | add_member(index, current)
+        return replace_members(index, cluster, [*other_members, current])
+    return replace_members(index, cluster, other_members) | add_member(index, current)
 
 
 def apply_revision(article: Article, revision: Article, now: datetime) -> Article:

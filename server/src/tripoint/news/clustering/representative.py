@@ -3,74 +3,79 @@
 import math
 from collections import Counter
 from datetime import datetime
+from uuid import UUID
 
-from tripoint.news.articles import Article
+from tripoint.news.clustering.agreement import score_agreement, score_wording
 from tripoint.news.clustering.cluster import Cluster, Member
-from tripoint.news.clustering.matching import MIN_ACTION_TOKEN_COUNT
-from tripoint.news.clustering.terms import Terms
+from tripoint.news.clustering.terms import is_figure
 from tripoint.news.independence import SourceCount, count_sources
 
-MIN_SCORE_SHARE = 0.85
-"""A later headline with a figure replaces the best one if it has this share of its score."""
+MIN_SOURCE_AGREEMENT = 0.25
+"""What a further article and the quorum need together. Otherwise it is related coverage."""
+
+MIN_SHARED_ACTION_COUNT = 2
+"""Names and one other word, such as "talks" or "primary", describe a topic and not an event."""
+
+MIN_HEADLINE_AGREEMENT = 0.45
+"""The same, for an article to supply the displayed headline."""
+
+MIN_UPDATE_WORDING_SCORE = 0.4
+"""What a headline with a higher toll needs to replace the displayed one, however late it is."""
 
 MAX_DISPLAYED_LENGTH = 120
 
 
-def choose_headline(cluster: Cluster) -> str:
-    return choose_representative(cluster).article.title
-
-
 def count_story_sources(cluster: Cluster) -> SourceCount:
-    """Count the quorum, and each other article that reports what the displayed headline does."""
-    displayed_terms = choose_representative(cluster).terms
-    related_ids = {
-        member.article.id
+    source_ids = {member.article.id for member in list_reports(cluster, MIN_SOURCE_AGREEMENT)}
+    related_ids = {article.id for article in cluster.articles} - source_ids
+    return count_sources(cluster.articles, related_ids)
+
+
+def list_reports(cluster: Cluster, min_agreement: float) -> list[Member]:
+    """Return the quorum and the members that agree with it, or all members of a pending story."""
+    quorum = cluster.quorum
+    return [
+        member
         for member in cluster.members
-        if cluster.is_verified and not supports_headline(member.terms, displayed_terms)
-    }
-    return count_sources(cluster.articles, related_ids - cluster.quorum_ids)
+        if not quorum or member in quorum or is_report(member, quorum, min_agreement)
+    ]
 
 
-def supports_headline(terms: Terms, headline_terms: Terms) -> bool:
-    """One shared action is enough if it is the outcome, or half of what either headline says."""
-    shared_actions = terms.action_tokens & headline_terms.action_tokens
-    if len(shared_actions) >= MIN_ACTION_TOKEN_COUNT or shared_actions & terms.outcome_tokens:
-        return True
-    smaller_count = min(len(terms.action_tokens), len(headline_terms.action_tokens))
-    return bool(shared_actions) and len(shared_actions) >= smaller_count / 2
+def is_report(member: Member, quorum: list[Member], min_agreement: float) -> bool:
+    actions = member.terms.action_tokens
+    shared_actions = actions & {token for source in quorum for token in source.terms.tokens}
+    # Without rarities, the result does not change with the other stories in the index.
+    return (
+        len(shared_actions) >= min(MIN_SHARED_ACTION_COUNT, len(actions) / 2)
+        and score_agreement(member, quorum, rarities={}) >= min_agreement
+    )
+
+
+def choose_headline(cluster: Cluster) -> str:
+    representative = choose_representative(cluster)
+    updates = [member for member in cluster.members if is_toll_update(member, representative)]
+    return max([representative, *updates], key=get_title_order).article.title
 
 
 def choose_representative(cluster: Cluster) -> Member:
+    reports = list_reports(cluster, MIN_HEADLINE_AGREEMENT)
     # Reprints would outvote original wordings, and a changed figure is not a deviation.
-    wordings = {member.terms.tokens for member in cluster.members}
+    wordings = {member.terms.tokens for member in reports}
     token_counts = Counter(token for tokens in wordings for token in tokens if not is_figure(token))
-    scores = {
-        member: score_wording(member.terms.tokens, token_counts)
-        for member in list_candidates(cluster)
-    }
-    best_score = max(scores.values())
-    finalists = [
-        member
-        for member, score in scores.items()
-        if score == best_score
-        or (score >= MIN_SCORE_SHARE * best_score and any(map(is_figure, member.terms.tokens)))
-    ]
-    return max(finalists, key=lambda member: (get_title_time(member.article), member.article.id))
+    return max(
+        list(filter(is_displayable, reports)) or reports,
+        key=lambda member: (measure_centrality(member, token_counts), get_title_order(member)),
+    )
 
 
-def list_candidates(cluster: Cluster) -> list[Member]:
-    """Return what the whole quorum supports, so that a follow-up is not shown as verified."""
-    quorum = [member for member in cluster.members if member.article.id in cluster.quorum_ids]
-    supported = [
-        member
-        for member in cluster.members
-        if member in quorum or all(supports_headline(item.terms, member.terms) for item in quorum)
-    ]
-    return list(filter(is_displayable, supported)) or supported
-
-
-def is_figure(token: str) -> bool:
-    return token[0].isdigit()
+def is_toll_update(member: Member, representative: Member) -> bool:
+    """Return whether `member` repeats `representative` with a higher toll."""
+    tolls = representative.terms.tolls
+    return (
+        any(value > tolls.get(token, value) for token, value in member.terms.tolls.items())
+        and is_displayable(member)
+        and score_wording(member, [representative], rarities={}) >= MIN_UPDATE_WORDING_SCORE
+    )
 
 
 def is_displayable(member: Member) -> bool:
@@ -79,11 +84,11 @@ def is_displayable(member: Member) -> bool:
     return is_short and member.is_plain_report and not member.article.is_state_owned
 
 
-def score_wording(tokens: frozenset[str], token_counts: Counter[str]) -> float:
-    """Return a value proportional to the cosine of `tokens` and the other wordings."""
-    counts = [token_counts[token] - 1 for token in tokens if token in token_counts]
+def measure_centrality(member: Member, token_counts: Counter[str]) -> float:
+    """Return a value proportional to the cosine of the headline and the other wordings."""
+    counts = [token_counts[token] - 1 for token in member.terms.tokens if token in token_counts]
     return sum(counts) / math.sqrt(len(counts) or 1)
 
 
-def get_title_time(article: Article) -> datetime:
-    return article.retitled_at or article.published_at
+def get_title_order(member: Member) -> tuple[datetime, UUID]:
+    return member.article.retitled_at or member.article.published_at, member.article.id

@@ -4,18 +4,23 @@ import re
 from collections import Counter
 from collections.abc import Iterator
 from functools import cached_property
-from itertools import groupby, pairwise, product, takewhile
+from itertools import groupby, pairwise, permutations, product, takewhile
 
 from tripoint.geography.gazetteer import Location, LocationKind
 from tripoint.geography.mentions import find_mentions
 from tripoint.news.clustering.vocabulary import Claim, Word, load_vocabulary
 
 WORD_PATTERN = re.compile(r"(?:[A-Z]\.){2,}|[^\W\d_]+|\d+(?:[.,]\d+)*")
+INTEGER_PATTERN = re.compile(r"\d+(?:,\d{3})*")
 
 LEAD_TOKEN_COUNT = 5
 """A headline's first tokens state the event. The rest is often the outlet's own angle."""
 
 LocationKey = tuple[LocationKind, str]
+
+
+def is_figure(token: str) -> bool:
+    return token[0].isdigit()
 
 
 class Terms:
@@ -28,9 +33,24 @@ class Terms:
         self._headline = "" if is_routine else self._vocabulary.framing_pattern.sub("", headline)
         self._mentions = find_mentions(self._headline)
         self._words = self._split_words()
-        ordered_tokens = list({word.token: None for word in self._words if word.token})
-        self.tokens = frozenset(ordered_tokens)
-        self.lead_tokens = frozenset(ordered_tokens[:LEAD_TOKEN_COUNT])
+        self.ordered_tokens = list({word.token: None for word in self._words if word.token})
+        self.tokens = frozenset(self.ordered_tokens)
+        self.lead_tokens = frozenset(self.ordered_tokens[:LEAD_TOKEN_COUNT])
+
+    @cached_property
+    def is_preview(self) -> bool:
+        return self._vocabulary.preview_pattern.search(self._headline.lower()) is not None
+
+    @cached_property
+    def main_actions(self) -> frozenset[str]:
+        """The actions before "after", "as" and the like. The rest of a headline is background."""
+        other_words = takewhile(lambda word: not word.starts_clause, self._words[1:])
+        clause = [*self._words[:1], *other_words]
+        return self.action_tokens.intersection(word.token for word in clause) or self.action_tokens
+
+    @cached_property
+    def reaction_tokens(self) -> frozenset[str]:
+        return self.main_actions & self._vocabulary.reaction_tokens
 
     @cached_property
     def is_denial(self) -> bool:
@@ -69,7 +89,17 @@ class Terms:
 
     @cached_property
     def outcome_tokens(self) -> frozenset[str]:
-        return self.tokens & self._vocabulary.outcome_tokens
+        return self.main_actions & self._vocabulary.outcome_tokens
+
+    @cached_property
+    def tolls(self) -> dict[str, int]:
+        """The count next to each toll word: "kills 1,200" and "1,200 dead" give the same entry."""
+        return {
+            token: int(figure.replace(",", ""))
+            for pair in pairwise(self.ordered_tokens)
+            for token, figure in permutations(pair)
+            if token in self._vocabulary.toll_tokens and INTEGER_PATTERN.fullmatch(figure)
+        }
 
     @cached_property
     def negative_tokens(self) -> frozenset[str]:

@@ -1,27 +1,32 @@
 """The similarity thresholds that depend on how much news the index holds."""
 
+import math
 from dataclasses import dataclass
+from datetime import timedelta
 
 from tripoint.news.clustering.index import StoryIndex
+
+MATCH_WINDOW = timedelta(hours=24)
+"""The longest time between a headline and the headline that it matches."""
 
 
 @dataclass(frozen=True)
 class Thresholds:
     match_cosine: float
     """Rejects a headline or a pending story that resembles only an outlying member of a story."""
-    direct_agreement: float
-    """The agreement that two plain reports of the same action need to verify a story."""
-    indirect_agreement: float
-    """The agreement that any other pair needs."""
-    delay_penalty: float
-    """Added to both over 24 hours, because a later headline is more often about a later event."""
+    join_agreement: float
+    """The agreement with a verified story's quorum that an article needs to join the story."""
+    min_agreement: float
+    """The agreement that three articles need to verify a story."""
+    firm_agreement: float
+    """Below it, three articles that agree better take over the verification."""
 
 
 QUIET_THRESHOLDS = Thresholds(
-    match_cosine=0.29, direct_agreement=0.28, indirect_agreement=0.35, delay_penalty=0.1
+    match_cosine=0.3, join_agreement=-math.inf, min_agreement=0, firm_agreement=0.1
 )
 BUSY_THRESHOLDS = Thresholds(
-    match_cosine=0.4, direct_agreement=0.4, indirect_agreement=0.6, delay_penalty=0.2
+    match_cosine=0.35, join_agreement=0.15, min_agreement=0.45, firm_agreement=0.7
 )
 
 BUSY_CLUSTER_COUNT = 400

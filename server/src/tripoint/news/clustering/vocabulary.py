@@ -29,6 +29,8 @@ class WordLists(BaseModel, extra="forbid"):
     exclusive_words: list[str] = []
     directed_verbs: str = ""
     outcome_words: str = ""
+    toll_words: str = ""
+    reaction_words: str = ""
     negative_words: str = ""
     ambiguous_names: str = ""
     capitalized_words: str = ""
@@ -37,6 +39,7 @@ class WordLists(BaseModel, extra="forbid"):
     speculation_patterns: list[str]
     denial_patterns: list[str]
     commentary_patterns: list[str]
+    preview_patterns: list[str]
     routine_patterns: list[str]
 
 
@@ -66,6 +69,8 @@ class Vocabulary:
             stem: stems[0] for stems in map(self._list_stems, lists.synonyms) for stem in stems
         }
         self.outcome_tokens = set(self._list_tokens(lists.outcome_words))
+        self.toll_tokens = set(self._list_tokens(lists.toll_words))
+        self.reaction_tokens = set(self._list_tokens(lists.reaction_words))
         self.negative_tokens = set(self._list_tokens(lists.negative_words))
         self._claims: dict[str, list[Claim]] = defaultdict(list)
         self._negated_claims: dict[str, list[Claim]] = defaultdict(list)
@@ -78,6 +83,7 @@ class Vocabulary:
         self.speculation_pattern = compile_alternatives(lists.speculation_patterns)
         self.denial_pattern = compile_alternatives(lists.denial_patterns)
         self.commentary_pattern = compile_alternatives(lists.commentary_patterns)
+        self.preview_pattern = compile_alternatives(lists.preview_patterns)
         self.routine_pattern = compile_alternatives(lists.routine_patterns)
         self.analyze_word = lru_cache(maxsize=MAX_CACHED_WORD_COUNT)(self._analyze_word)
 

@@ -1,0 +1,135 @@
+"""Chooses the three independent articles that verify a story."""
+
+import math
+from collections.abc import Iterator, Sequence
+from datetime import timedelta
+from itertools import combinations, islice
+from statistics import fmean
+
+from tripoint.news.clustering.agreement import is_same_stage, measure_cosine, score_agreement
+from tripoint.news.clustering.cluster import Member
+from tripoint.news.clustering.conflicts import has_conflict, has_other_subject
+from tripoint.news.clustering.index import StoryIndex
+from tripoint.news.clustering.matching import has_shared_action, is_overlapping
+from tripoint.news.clustering.thresholds import MATCH_WINDOW, get_thresholds
+
+MIN_SOURCE_COUNT = 3
+
+MIN_PAIR_COSINE = 0.2
+"""Keeps one headline that names two events from joining the reports of both."""
+
+MIN_COMMENTARY_COSINE = 0.6
+"""A column or a live page verifies a story only if it is worded like the reports."""
+
+MAX_SCORE_GAP = 0.15
+"""A quorum scores the mean of its sources, but at most this much more than the weakest."""
+
+SELECTION_PENALTY = 0.05
+"""Times the logarithm of the articles passed over, since among many, some three agree by chance."""
+
+RUNNING_TOPIC_AGE = timedelta(hours=6)
+RUNNING_TOPIC_PENALTY = 0.1
+"""If all that a quorum shares was already in one headline RUNNING_TOPIC_AGE before it."""
+
+REVISION_ARTICLE_COUNT = 8
+"""Only a story's first articles can replace its quorum, so an established story keeps its start."""
+
+CURRENT_QUORUM_BONUS = 0.03
+"""Token rarities drift as the index changes, which must not swap two similar quorums."""
+
+MAX_PAIR_COUNT = 20
+"""The earlier pairs that each article is tried with. Bounds the search in a large cluster."""
+
+Origin = set[str | int]
+"""An article's owner and reprint group. Independent articles have disjoint origins."""
+
+Quorum = tuple[int, ...]
+"""Ascending indexes into the members of a cluster in publication order. Empty if there is none."""
+
+
+def find_quorum(
+    index: StoryIndex,
+    members: Sequence[Member],
+    origins: Sequence[Origin],
+    current: Quorum,
+    start: int,
+) -> Quorum:
+    """Return the earliest firm quorum, or else the best, of `current` and those from `start` on."""
+    thresholds = get_thresholds(index)
+    scores: dict[Quorum, float] = {}
+    if current:
+        score = max(score_quorum(index, members, current), thresholds.min_agreement)
+        scores[current] = min(score + CURRENT_QUORUM_BONUS, thresholds.firm_agreement)
+    for last in range(start, len(members)):
+        is_settled = any(
+            score == thresholds.firm_agreement and quorum[-1] < last
+            for quorum, score in scores.items()
+        )
+        if is_settled or (scores and last >= REVISION_ARTICLE_COUNT):
+            break
+        for quorum in list_possible_quorums(index, members, origins, last):
+            if (score := score_quorum(index, members, quorum)) >= thresholds.min_agreement:
+                scores.setdefault(quorum, min(score, thresholds.firm_agreement))
+    return min(scores, key=lambda quorum: (-scores[quorum], quorum[-1], quorum), default=())
+
+
+def list_possible_quorums(
+    index: StoryIndex, members: Sequence[Member], origins: Sequence[Origin], last: int
+) -> Iterator[Quorum]:
+    """Complete `last` with two earlier members, so that each pair is independent and consistent."""
+
+    def is_corroborating(earlier: int, later: int) -> bool:
+        is_independent = origins[earlier].isdisjoint(origins[later])
+        return is_independent and is_consistent(index, members[earlier], members[later])
+
+    nearest = [other for other in reversed(range(last)) if is_corroborating(other, last)]
+    quorums = (
+        (first, second, last)
+        for second, first in combinations(nearest, 2)
+        if can_verify([members[first], members[second], members[last]])
+        and is_corroborating(first, second)
+    )
+    return islice(quorums, MAX_PAIR_COUNT)
+
+
+def can_verify(sources: Sequence[Member]) -> bool:
+    """Require one stage of the event, and two headlines at MIN_OVERLAP on all of their tokens."""
+    token_sets = [source.terms.tokens for source in sources]
+    has_overlap = any(is_overlapping(*pair) for pair in combinations(token_sets, 2))
+    return has_overlap and is_same_stage(sources[0], sources[1:])
+
+
+def is_consistent(index: StoryIndex, earlier: Member, later: Member) -> bool:
+    left, right = earlier.terms, later.terms
+    delay = later.article.published_at - earlier.article.published_at
+    if delay > MATCH_WINDOW or not has_shared_action(left, right) or has_other_subject(left, right):
+        return False
+    cosine = measure_cosine(left, right, index.compute_rarities(left.tokens | right.tokens))
+    has_commentary = earlier.is_commentary or later.is_commentary
+    min_cosine = MIN_COMMENTARY_COSINE if has_commentary else MIN_PAIR_COSINE
+    return cosine >= min_cosine and not has_conflict([left], [right])
+
+
+def score_quorum(index: StoryIndex, members: Sequence[Member], quorum: Quorum) -> float:
+    sources = [members[position] for position in quorum]
+    rarities = index.compute_rarities({token for item in sources for token in item.terms.tokens})
+    scores = [
+        score_agreement(source, [other for other in sources if other is not source], rarities)
+        for source in sources
+    ]
+    skipped_count = quorum[-1] + 1 - MIN_SOURCE_COUNT
+    return (
+        min(fmean(scores), min(scores) + MAX_SCORE_GAP)
+        - SELECTION_PENALTY * math.log1p(skipped_count)
+        - (RUNNING_TOPIC_PENALTY if is_running_topic(index, sources) else 0)
+    )
+
+
+def is_running_topic(index: StoryIndex, sources: Sequence[Member]) -> bool:
+    shared_tokens = frozenset.intersection(*(source.terms.tokens for source in sources))
+    cutoff = sources[0].article.published_at - RUNNING_TOPIC_AGE
+    return not shared_tokens or any(
+        member.article.published_at < cutoff and shared_tokens <= member.terms.tokens
+        for cluster in index.find_candidates(shared_tokens, len(shared_tokens))
+        for member in cluster.members
+    )

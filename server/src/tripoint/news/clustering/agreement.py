@@ -5,12 +5,12 @@ each sign that the headline belongs before or after the event.
 """
 
 import math
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from statistics import fmean
 
 from tripoint.news.clustering.cluster import Member
-from tripoint.news.clustering.terms import Terms
 from tripoint.news.clustering.thresholds import MATCH_WINDOW
+from tripoint.news.clustering.weighting import Weighting
 
 COSINE_WEIGHT = 0.45
 """Of the headline's mean cosine to the others."""
@@ -21,12 +21,6 @@ SUPPORT_WEIGHT = 0.35
 MAIN_ACTION_WEIGHT = 0.2
 """Of that share for its main actions, because a follow-up has the event only as background."""
 
-ENTITY_WEIGHT = 2
-"""A name or a location identifies an event better than another word of the same frequency."""
-
-POSITION_DECAY = 0.85
-"""Each token counts this much of the previous one, because a headline starts with its news."""
-
 DELAY_PENALTY = 0.3
 """Reached at MATCH_WINDOW. It grows with the square root, as most reports come within hours."""
 
@@ -36,25 +30,22 @@ INDIRECT_PENALTY = 0.15
 STAGE_PENALTY = 0.5
 """If the headline and the others are from before and after the event."""
 
-Rarities = Mapping[str, float]
-"""The weight of each token. The default is 1."""
 
-
-def score_agreement(member: Member, others: Sequence[Member], rarities: Rarities) -> float:
+def score_agreement(member: Member, others: Sequence[Member], weighting: Weighting) -> float:
     times = [item.article.published_at for item in (member, *others)]
     delay_penalty = DELAY_PENALTY * math.sqrt((max(times) - min(times)) / MATCH_WINDOW)
-    return score_wording(member, others, rarities) - delay_penalty
+    return score_wording(member, others, weighting) - delay_penalty
 
 
-def score_wording(member: Member, others: Sequence[Member], rarities: Rarities) -> float:
+def score_wording(member: Member, others: Sequence[Member], weighting: Weighting) -> float:
     terms = member.terms
     other_tokens = {token for other in others for token in other.terms.tokens}
-    cosines = [measure_cosine(terms, other.terms, rarities) for other in others]
+    cosines = [weighting.measure_cosine(terms, other.terms) for other in others]
     main_action_share = len(terms.main_actions & other_tokens) / (len(terms.main_actions) or 1)
     is_direct = member.is_plain_report and terms.reaction_tokens <= other_tokens
     return (
         COSINE_WEIGHT * fmean(cosines)
-        + SUPPORT_WEIGHT * measure_support(terms, other_tokens, rarities)
+        + SUPPORT_WEIGHT * weighting.measure_support(terms, other_tokens)
         + MAIN_ACTION_WEIGHT * main_action_share
         - (0 if is_direct else INDIRECT_PENALTY)
         - (0 if is_same_stage(member, others) else STAGE_PENALTY)
@@ -70,26 +61,3 @@ def is_same_stage(member: Member, others: Sequence[Member]) -> bool:
     )
     is_preview = member.terms.is_preview
     return not precedes_outcome and all(other.terms.is_preview == is_preview for other in others)
-
-
-def measure_cosine(left: Terms, right: Terms, rarities: Rarities) -> float:
-    weights = {token: rarities.get(token, 1) for token in left.tokens | right.tokens}
-    for token in left.entity_tokens | right.entity_tokens:
-        weights[token] *= ENTITY_WEIGHT
-    # A name is one fact however many words it has, so only its last word counts.
-    for name in left.names + right.names:
-        weights.update(dict.fromkeys(name[:-1], 0))
-    shared_weight, left_weight, right_weight = (
-        math.fsum(weights[token] for token in tokens)
-        for tokens in (left.tokens & right.tokens, left.tokens, right.tokens)
-    )
-    return shared_weight and shared_weight / math.sqrt(left_weight * right_weight)
-
-
-def measure_support(terms: Terms, other_tokens: set[str], rarities: Rarities) -> float:
-    weights = {
-        token: rarities.get(token, 1) * POSITION_DECAY**index
-        for index, token in enumerate(terms.ordered_tokens)
-    }
-    shared_weight = math.fsum(weights[token] for token in terms.tokens & other_tokens)
-    return shared_weight and shared_weight / math.fsum(weights.values())

@@ -5,6 +5,7 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cached_property
 from itertools import chain
 from uuid import UUID
 
@@ -14,12 +15,12 @@ from tripoint.news.clustering.terms import Terms
 COMMENTARY_SECTION_PATTERN = re.compile(r"/(?:opinions?|comment\w*|editorials?|live|liveblog)/")
 
 
-@dataclass(frozen=True, eq=False, slots=True)
+@dataclass(frozen=True, eq=False)
 class Member:
     article: Article
     terms: Terms
 
-    @property
+    @cached_property
     def is_commentary(self) -> bool:
         """A column or a live page follows a topic, however plain its headline is."""
         return COMMENTARY_SECTION_PATTERN.search(self.article.url) is not None

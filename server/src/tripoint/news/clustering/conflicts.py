@@ -79,11 +79,10 @@ def has_conflicting_substitution(left: Headlines, right: Headlines) -> bool:
 
 
 def index_own_tokens(group: Headlines, other_group: Headlines) -> dict[tuple[str, str], str]:
-    return {
-        context: token
-        for token in sorted(group[0].tokens - other_group[0].tokens)
-        for context in find_own_contexts([[token]], group, other_group)
-    }
+    """Index by context the tokens that are in all of `group` and in none of `other_group`."""
+    common_tokens = frozenset.intersection(*(terms.tokens for terms in group))
+    own_tokens = common_tokens.difference(*(terms.tokens for terms in other_group))
+    return {group[0].find_context([token]): token for token in sorted(own_tokens)}
 
 
 def changes_event(left: Terms, left_token: str, right: Terms, right_token: str) -> bool:
@@ -115,8 +114,10 @@ def find_own_contexts(
 def is_contradicted(group: Headlines, other_group: Headlines) -> bool:
     """Return whether `other_group` opposes a claim that most of `group` makes."""
     claim_counts = Counter([claim for terms in group for claim in terms.claims.items()])
-    majority_claims = [claim for claim, count in claim_counts.items() if count > len(group) / 2]
-    for subject, value in majority_claims:
+    other_subjects = set[str]().union(*(terms.claim_subjects for terms in other_group))
+    for (subject, value), count in claim_counts.items():
+        if subject not in other_subjects or count <= len(group) / 2:
+            continue
         values = list(filter(None, (terms.get_claim_value(subject) for terms in other_group)))
         agreeing_count = values.count(value)
         tolerated_count = max(agreeing_count, MIN_CONTRADICTING_SHARE * len(other_group))

@@ -71,8 +71,8 @@ class StoryIndex:
 
     def compute_rarities(self, tokens: Iterable[str]) -> dict[str, float]:
         """Like IDF, but counts stories, so that wide coverage does not devalue an event's words."""
-        story_counts = {token: len(self._clusters_by_token.get(token, ())) for token in tokens}
+        get_clusters = self._clusters_by_token.get
         return {
-            token: math.log1p(MIN_CORPUS_SIZE / max(count, 1))
-            for token, count in story_counts.items()
+            token: math.log1p(MIN_CORPUS_SIZE / (len(get_clusters(token, ())) or 1))
+            for token in tokens
         }

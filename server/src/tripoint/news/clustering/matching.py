@@ -10,6 +10,7 @@ from tripoint.news.clustering.conflicts import has_conflict
 from tripoint.news.clustering.index import StoryIndex
 from tripoint.news.clustering.terms import Terms
 from tripoint.news.clustering.thresholds import MATCH_WINDOW, get_thresholds
+from tripoint.news.clustering.weighting import Weighting
 
 MAX_STORY_DURATION = timedelta(hours=48)
 """Without it, the daily events of a long topic chain into one story."""
@@ -66,7 +67,7 @@ def is_admitted(index: StoryIndex, incoming: Cluster, story: Cluster) -> bool:
     if not story.is_verified:
         return True
     agreement = fmean(
-        score_agreement(member, story.quorum, rarities={})
+        score_agreement(member, story.quorum, Weighting())
         for member in incoming.quorum or incoming.members
     )
     return agreement >= get_thresholds(index).join_agreement
@@ -74,6 +75,8 @@ def is_admitted(index: StoryIndex, incoming: Cluster, story: Cluster) -> bool:
 
 def is_similar(left: Member, right: Member) -> bool:
     """Return whether two headlines within MATCH_WINDOW overlap in more than their names."""
+    if len(left.terms.tokens & right.terms.tokens) < MIN_SHARED_TOKEN_COUNT:
+        return False
     has_overlap = (
         is_overlapping(left.terms.tokens, right.terms.tokens)
         or is_overlapping(left.terms.lead_tokens, right.terms.tokens)

@@ -6,12 +6,13 @@ from datetime import timedelta
 from itertools import combinations, islice
 from statistics import fmean
 
-from tripoint.news.clustering.agreement import is_same_stage, measure_cosine, score_agreement
+from tripoint.news.clustering.agreement import is_same_stage, score_agreement
 from tripoint.news.clustering.cluster import Member
 from tripoint.news.clustering.conflicts import has_conflict, has_other_subject
 from tripoint.news.clustering.index import StoryIndex
 from tripoint.news.clustering.matching import has_shared_action, is_overlapping
 from tripoint.news.clustering.thresholds import MATCH_WINDOW, get_thresholds
+from tripoint.news.clustering.weighting import Weighting
 
 MIN_SOURCE_COUNT = 3
 
@@ -55,11 +56,16 @@ def find_quorum(
     start: int,
 ) -> Quorum:
     """Return the earliest firm quorum, or else the best, of `current` and those from `start` on."""
+    if current and start >= REVISION_ARTICLE_COUNT:
+        return current
     thresholds = get_thresholds(index)
+    tokens = {token for member in members for token in member.terms.tokens}
+    weighting = Weighting(index.compute_rarities(tokens))
     scores: dict[Quorum, float] = {}
     if current:
-        score = max(score_quorum(index, members, current), thresholds.min_agreement)
-        scores[current] = min(score + CURRENT_QUORUM_BONUS, thresholds.firm_agreement)
+        score = score_quorum(index, members, current, weighting, thresholds.min_agreement)
+        score = max(score, thresholds.min_agreement) + CURRENT_QUORUM_BONUS
+        scores[current] = min(score, thresholds.firm_agreement)
     for last in range(start, len(members)):
         is_settled = any(
             score == thresholds.firm_agreement and quorum[-1] < last
@@ -67,27 +73,31 @@ def find_quorum(
         )
         if is_settled or (scores and last >= REVISION_ARTICLE_COUNT):
             break
-        for quorum in list_possible_quorums(index, members, origins, last):
-            if (score := score_quorum(index, members, quorum)) >= thresholds.min_agreement:
+        for quorum in list_possible_quorums(members, origins, last, weighting):
+            best_score = max(scores.values(), default=thresholds.min_agreement)
+            score = score_quorum(index, members, quorum, weighting, best_score)
+            # Conflict detection is the slowest check, so only a leading quorum gets it.
+            if score >= best_score and not has_conflicting_pair(members, quorum):
                 scores.setdefault(quorum, min(score, thresholds.firm_agreement))
     return min(scores, key=lambda quorum: (-scores[quorum], quorum[-1], quorum), default=())
 
 
 def list_possible_quorums(
-    index: StoryIndex, members: Sequence[Member], origins: Sequence[Origin], last: int
+    members: Sequence[Member], origins: Sequence[Origin], last: int, weighting: Weighting
 ) -> Iterator[Quorum]:
     """Complete `last` with two earlier members, so that each pair is independent and consistent."""
-
-    def is_corroborating(earlier: int, later: int) -> bool:
-        is_independent = origins[earlier].isdisjoint(origins[later])
-        return is_independent and is_consistent(index, members[earlier], members[later])
-
-    nearest = [other for other in reversed(range(last)) if is_corroborating(other, last)]
+    nearest = [
+        other
+        for other in reversed(range(last))
+        if origins[other].isdisjoint(origins[last])
+        and is_consistent(members[other], members[last], weighting)
+    ]
     quorums = (
         (first, second, last)
         for second, first in combinations(nearest, 2)
-        if can_verify([members[first], members[second], members[last]])
-        and is_corroborating(first, second)
+        if origins[first].isdisjoint(origins[second])
+        and can_verify([members[first], members[second], members[last]])
+        and is_consistent(members[first], members[second], weighting)
     )
     return islice(quorums, MAX_PAIR_COUNT)
 
@@ -99,30 +109,40 @@ def can_verify(sources: Sequence[Member]) -> bool:
     return has_overlap and is_same_stage(sources[0], sources[1:])
 
 
-def is_consistent(index: StoryIndex, earlier: Member, later: Member) -> bool:
+def is_consistent(earlier: Member, later: Member, weighting: Weighting) -> bool:
     left, right = earlier.terms, later.terms
     delay = later.article.published_at - earlier.article.published_at
     if delay > MATCH_WINDOW or not has_shared_action(left, right) or has_other_subject(left, right):
         return False
-    cosine = measure_cosine(left, right, index.compute_rarities(left.tokens | right.tokens))
     has_commentary = earlier.is_commentary or later.is_commentary
     min_cosine = MIN_COMMENTARY_COSINE if has_commentary else MIN_PAIR_COSINE
-    return cosine >= min_cosine and not has_conflict([left], [right])
+    return weighting.measure_cosine(left, right) >= min_cosine
 
 
-def score_quorum(index: StoryIndex, members: Sequence[Member], quorum: Quorum) -> float:
+def has_conflicting_pair(members: Sequence[Member], quorum: Quorum) -> bool:
+    headlines = [members[position].terms for position in quorum]
+    return any(has_conflict([left], [right]) for left, right in combinations(headlines, 2))
+
+
+def score_quorum(
+    index: StoryIndex,
+    members: Sequence[Member],
+    quorum: Quorum,
+    weighting: Weighting,
+    cutoff: float,
+) -> float:
+    """A result below `cutoff` is only an upper bound, which saves a search of the index."""
     sources = [members[position] for position in quorum]
-    rarities = index.compute_rarities({token for item in sources for token in item.terms.tokens})
     scores = [
-        score_agreement(source, [other for other in sources if other is not source], rarities)
+        score_agreement(source, [other for other in sources if other is not source], weighting)
         for source in sources
     ]
     skipped_count = quorum[-1] + 1 - MIN_SOURCE_COUNT
-    return (
-        min(fmean(scores), min(scores) + MAX_SCORE_GAP)
-        - SELECTION_PENALTY * math.log1p(skipped_count)
-        - (RUNNING_TOPIC_PENALTY if is_running_topic(index, sources) else 0)
-    )
+    score = min(fmean(scores), min(scores) + MAX_SCORE_GAP)
+    score -= SELECTION_PENALTY * math.log1p(skipped_count)
+    if score >= cutoff and is_running_topic(index, sources):
+        score -= RUNNING_TOPIC_PENALTY
+    return score
 
 
 def is_running_topic(index: StoryIndex, sources: Sequence[Member]) -> bool:

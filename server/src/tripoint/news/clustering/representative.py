@@ -8,6 +8,7 @@ from uuid import UUID
 from tripoint.news.clustering.agreement import score_agreement, score_wording
 from tripoint.news.clustering.cluster import Cluster, Member
 from tripoint.news.clustering.terms import is_figure
+from tripoint.news.clustering.weighting import Weighting
 from tripoint.news.independence import SourceCount, count_sources
 
 MIN_SOURCE_AGREEMENT = 0.25
@@ -47,7 +48,7 @@ def is_report(member: Member, quorum: list[Member], min_agreement: float) -> boo
     # Without rarities, the result does not change with the other stories in the index.
     return (
         len(shared_actions) >= min(MIN_SHARED_ACTION_COUNT, len(actions) / 2)
-        and score_agreement(member, quorum, rarities={}) >= min_agreement
+        and score_agreement(member, quorum, Weighting()) >= min_agreement
     )
 
 
@@ -74,7 +75,7 @@ def is_toll_update(member: Member, representative: Member) -> bool:
     return (
         any(value > tolls.get(token, value) for token, value in member.terms.tolls.items())
         and is_displayable(member)
-        and score_wording(member, [representative], rarities={}) >= MIN_UPDATE_WORDING_SCORE
+        and score_wording(member, [representative], Weighting()) >= MIN_UPDATE_WORDING_SCORE
     )
 
 

@@ -88,6 +88,11 @@ class Terms:
         return {subject: value for subject, value in claims if value_counts[subject] == 1}
 
     @cached_property
+    def claim_subjects(self) -> frozenset[str]:
+        """The subjects for which `get_claim_value` has a value."""
+        return self.tokens.union(self.claims)
+
+    @cached_property
     def outcome_tokens(self) -> frozenset[str]:
         return self.main_actions & self._vocabulary.outcome_tokens
 
@@ -140,7 +145,7 @@ class Terms:
 
     def find_context(self, name: list[str]) -> tuple[str, str]:
         """Return the tokens before and after `name`. Each is empty at an end of the headline."""
-        tokens = ["", *(word.token for word in self._words if word.token), ""]
+        tokens = self._padded_tokens
         return tokens[tokens.index(name[0]) - 1], tokens[tokens.index(name[-1]) + 1]
 
     def find_location(self, token: str) -> Location | None:
@@ -149,6 +154,10 @@ class Terms:
     def get_claim_value(self, subject: str) -> str | None:
         """A token that is neither negated nor speculative is affirmed."""
         return self.claims.get(subject, "affirmed" if subject in self.tokens else None)
+
+    @cached_property
+    def _padded_tokens(self) -> list[str]:
+        return ["", *(word.token for word in self._words if word.token), ""]
 
     def _list_word_claims(self, negated_tokens: set[str]) -> Iterator[Claim]:
         """Apply a word to each token of its clause: in "rates cut as prices rise", prices rise."""

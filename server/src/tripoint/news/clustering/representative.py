@@ -12,13 +12,13 @@ from tripoint.news.clustering.weighting import Weighting
 from tripoint.news.independence import SourceCount, count_sources
 
 MIN_SOURCE_AGREEMENT = 0.25
-"""What a further article and the quorum need together. Otherwise it is related coverage."""
+"""The agreement with the quorum that an article needs to count. Below it, it is only related."""
 
 MIN_SHARED_ACTION_COUNT = 2
 """Names and one other word, such as "talks" or "primary", describe a topic and not an event."""
 
 MIN_HEADLINE_AGREEMENT = 0.45
-"""The same, for an article to supply the displayed headline."""
+"""The agreement with the quorum that an article needs to supply the displayed headline."""
 
 MIN_UPDATE_WORDING_SCORE = 0.4
 """What a headline with a higher toll needs to replace the displayed one, however late it is."""

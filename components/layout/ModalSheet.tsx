@@ -68,27 +68,30 @@ export function ModalSheet({
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView
-        aria-modal
+        aria-modal={isVisible}
         onAccessibilityEscape={onClose}
         contentContainerStyle={{
           paddingHorizontal: SPACING.lg,
           paddingBottom: insets.bottom + SPACING.lg,
         }}
       >
-        <View style={styles.header}>
-          <AutoFocusView style={styles.titles}>
-            <AppText role="heading" variant="detailTitle">
-              {title}
-            </AppText>
-            {subtitle !== undefined && (
-              <AppText variant="detail" color="textSecondary">
-                {subtitle}
+        {/* A dismissed sheet stays mounted until its animation ends. */}
+        <View aria-hidden={!isVisible}>
+          <View style={styles.header}>
+            <AutoFocusView style={styles.titles}>
+              <AppText role="heading" variant="detailTitle">
+                {title}
               </AppText>
-            )}
-          </AutoFocusView>
-          <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+              {subtitle !== undefined && (
+                <AppText variant="detail" color="textSecondary">
+                  {subtitle}
+                </AppText>
+              )}
+            </AutoFocusView>
+            <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+          </View>
+          {children}
         </View>
-        {children}
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 
 import { QUERY_CACHE_KEY } from '@/adapters/api/persistence';
 import { useFollowStore } from '@/state/follows';
@@ -123,6 +128,16 @@ describe('following Europe', () => {
     await pressTexts('Read with Premium');
 
     expect(await screen.findByText('Tripoint Premium')).toBeOnTheScreen();
+  });
+
+  test('a closing sheet is hidden from screen readers before its animation ends', async () => {
+    await openDeliverySheet();
+    const closeButton = await screen.findByRole('button', { name: 'Close' });
+
+    fireEvent.press(closeButton);
+
+    expect(closeButton).toBeOnTheScreen();
+    expect(isHiddenFromAccessibility(closeButton)).toBe(true);
   });
 
   test('a picked time is saved', async () => {

@@ -22,6 +22,9 @@ FOLLOW_UP_TITLES = [
         ("Chile senate to vote on pension bill", "Chile senate passes pension bill"),
         ("Norway expected to raise interest rates", "Norway raises interest rates"),
         ("Novex considers buying Zentra battery unit", "Novex buys Zentra battery unit"),
+        ("Norway plans ban on petrol cars", "Norway bans petrol cars"),
+        ("Iran threatens to close shipping lane", "Iran closes shipping lane"),
+        ("Arden to meet Bell to discuss trade", "Arden meets Bell to discuss trade"),
         ("Arden asks court to block deportation", "Court blocks Arden deportation"),
         ("Singer Ola Brenk in hospital after car crash", "Singer Ola Brenk dies after car crash"),
     ],
@@ -40,6 +43,20 @@ def test_three_announcements_of_one_future_event_verify():
     ]
 
     assert len(list_busy_stories(build_test_articles(titles))) == 1
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Will Norway ban petrol cars?",
+        "Why Norway is banning petrol cars",
+        "Norway’s petrol car ban, explained",
+    ],
+)
+def test_question_or_explainer_does_not_confirm_the_event(title):
+    articles = build_test_articles(["Norway bans petrol cars", "Norway bans petrol cars", title])
+
+    assert not any(cluster.is_verified for cluster in cluster_articles(articles))
 
 
 def test_reaction_does_not_confirm_the_event():
@@ -102,6 +119,17 @@ def test_many_reprints_do_not_hide_the_first_source():
     stories = list_busy_stories([first_report, *reprints, build_test_article(FERRY_TITLES[2])])
 
     assert len(stories) == 1
+
+
+def test_story_starts_with_the_earliest_of_many_reprints():
+    reprints = [
+        build_test_article(wire_agency="AFP", age_hours=minutes / 60)
+        for minutes in range(30, 0, -1)
+    ]
+
+    [story] = list_busy_stories([*reprints, *build_test_articles(FERRY_TITLES[1:])])
+
+    assert story.articles[0] == reprints[0]
 
 
 def test_later_development_becomes_its_own_story():

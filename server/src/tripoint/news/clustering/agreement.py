@@ -6,9 +6,11 @@ each sign that the headline belongs before or after the event.
 
 import math
 from collections.abc import Sequence
+from datetime import timedelta
 from statistics import fmean
 
 from tripoint.news.clustering.cluster import Member
+from tripoint.news.clustering.stages import is_same_stage, precedes_action, precedes_outcome
 from tripoint.news.clustering.thresholds import MATCH_WINDOW
 from tripoint.news.clustering.weighting import Weighting
 
@@ -24,8 +26,8 @@ MAIN_ACTION_WEIGHT = 0.2
 DELAY_PENALTY = 0.3
 """Reached at MATCH_WINDOW. It grows with the square root, as most reports come within hours."""
 
-INDIRECT_PENALTY = 0.15
-"""For a question, an explainer, a column, or a reaction that the others do not report."""
+INDIRECT_PENALTY = 0.25
+"""For a headline that concerns the event without reporting it as the others do."""
 
 STAGE_PENALTY = 0.5
 """If the headline and the others are from before and after the event."""
@@ -33,8 +35,18 @@ STAGE_PENALTY = 0.5
 
 def score_agreement(member: Member, others: Sequence[Member], weighting: Weighting) -> float:
     times = [item.article.published_at for item in (member, *others)]
-    delay_penalty = DELAY_PENALTY * math.sqrt((max(times) - min(times)) / MATCH_WINDOW)
-    return score_wording(member, others, weighting) - delay_penalty
+    return score_wording(member, others, weighting) - compute_delay_penalty(max(times) - min(times))
+
+
+def estimate_agreement(earlier: Member, later: Member) -> float:
+    """Approximate the score of one pair without token weights, which is enough for ranking."""
+    left, right = earlier.terms.tokens, later.terms.tokens
+    delay = later.article.published_at - earlier.article.published_at
+    return len(left & right) / math.sqrt(len(left) * len(right) or 1) - compute_delay_penalty(delay)
+
+
+def compute_delay_penalty(delay: timedelta) -> float:
+    return DELAY_PENALTY * math.sqrt(delay / MATCH_WINDOW)
 
 
 def score_wording(member: Member, others: Sequence[Member], weighting: Weighting) -> float:
@@ -42,22 +54,18 @@ def score_wording(member: Member, others: Sequence[Member], weighting: Weighting
     other_tokens = {token for other in others for token in other.terms.tokens}
     cosines = [weighting.measure_cosine(terms, other.terms) for other in others]
     main_action_share = len(terms.main_actions & other_tokens) / (len(terms.main_actions) or 1)
-    is_direct = member.is_plain_report and terms.reaction_tokens <= other_tokens
+    is_direct = (
+        member.is_plain_report
+        and terms.reaction_tokens <= other_tokens
+        and not precedes_action(member, others)
+    )
+    has_other_stage = precedes_outcome(member, others) or not all(
+        is_same_stage(terms, other.terms) for other in others
+    )
     return (
         COSINE_WEIGHT * fmean(cosines)
         + SUPPORT_WEIGHT * weighting.measure_support(terms, other_tokens)
         + MAIN_ACTION_WEIGHT * main_action_share
         - (0 if is_direct else INDIRECT_PENALTY)
-        - (0 if is_same_stage(member, others) else STAGE_PENALTY)
+        - (STAGE_PENALTY if has_other_stage else 0)
     )
-
-
-def is_same_stage(member: Member, others: Sequence[Member]) -> bool:
-    """False for a preview among reports or the reverse, and for a report before the outcome."""
-    precedes_outcome = not member.terms.outcome_tokens and all(
-        other.terms.outcome_tokens - member.terms.tokens
-        and other.article.published_at > member.article.published_at
-        for other in others
-    )
-    is_preview = member.terms.is_preview
-    return not precedes_outcome and all(other.terms.is_preview == is_preview for other in others)

@@ -118,9 +118,9 @@ def is_contradicted(group: Headlines, other_group: Headlines) -> bool:
     for (subject, value), count in claim_counts.items():
         if subject not in other_subjects or count <= len(group) / 2:
             continue
-        values = list(filter(None, (terms.get_claim_value(subject) for terms in other_group)))
-        agreeing_count = values.count(value)
+        relevant = [terms for terms in other_group if subject in terms.claim_subjects]
+        agreeing_count = sum(terms.agrees_with(subject, value) for terms in relevant)
         tolerated_count = max(agreeing_count, MIN_CONTRADICTING_SHARE * len(other_group))
-        if len(values) - agreeing_count > tolerated_count:
+        if len(relevant) - agreeing_count > tolerated_count:
             return True
     return False

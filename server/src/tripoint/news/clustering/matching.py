@@ -8,18 +8,20 @@ from tripoint.news.clustering.agreement import score_agreement
 from tripoint.news.clustering.cluster import Cluster, Member
 from tripoint.news.clustering.conflicts import has_conflict
 from tripoint.news.clustering.index import StoryIndex
-from tripoint.news.clustering.terms import Terms
+from tripoint.news.clustering.overlap import (
+    MIN_SHARED_TOKEN_COUNT,
+    has_full_overlap,
+    has_lead_overlap,
+    has_shared_action,
+)
 from tripoint.news.clustering.thresholds import MATCH_WINDOW, get_thresholds
 from tripoint.news.clustering.weighting import Weighting
 
 MAX_STORY_DURATION = timedelta(hours=48)
 """Without it, the daily events of a long topic chain into one story."""
 
-MIN_OVERLAP = 0.6
-"""Shared tokens divided by the token count of the shorter headline."""
-
-MIN_SHARED_TOKEN_COUNT = 3
-"""Two shared tokens are often only a person's name."""
+MIN_MATCH_COSINE = 0.3
+"""Rejects a headline or a pending story that resembles only an outlying member of a story."""
 
 MIN_VERIFIED_MERGE_COSINE = 0.4
 """Averaging makes the centroids of large stories on one topic alike, so they need more."""
@@ -27,13 +29,12 @@ MIN_VERIFIED_MERGE_COSINE = 0.4
 
 def find_matches(index: StoryIndex, incoming: Cluster) -> list[Cluster]:
     """Return the clusters that the one article of `incoming` matches, the most similar first."""
-    min_cosine = get_thresholds(index).match_cosine
     scores = {
         cluster: cosine
         for cluster in index.find_candidates(incoming.token_counts, MIN_SHARED_TOKEN_COUNT)
         if is_concurrent(incoming, cluster)
         and any(is_similar(incoming.members[0], member) for member in cluster.members)
-        and (cosine := compute_cosine(index, incoming, cluster)) >= min_cosine
+        and (cosine := compute_cosine(index, incoming, cluster)) >= MIN_MATCH_COSINE
         and is_compatible(index, incoming, cluster)
     }
     return sorted(scores, key=lambda cluster: (-scores[cluster], cluster.articles[0].url))
@@ -42,9 +43,7 @@ def find_matches(index: StoryIndex, incoming: Cluster) -> list[Cluster]:
 def can_merge(index: StoryIndex, left: Cluster, right: Cluster) -> bool:
     cosine = compute_cosine(index, left, right)
     are_both_verified = left.is_verified and right.is_verified
-    min_cosine = (
-        MIN_VERIFIED_MERGE_COSINE if are_both_verified else get_thresholds(index).match_cosine
-    )
+    min_cosine = MIN_VERIFIED_MERGE_COSINE if are_both_verified else MIN_MATCH_COSINE
     return cosine >= min_cosine and is_concurrent(left, right) and is_compatible(index, left, right)
 
 
@@ -75,29 +74,11 @@ def is_admitted(index: StoryIndex, incoming: Cluster, story: Cluster) -> bool:
 
 def is_similar(left: Member, right: Member) -> bool:
     """Return whether two headlines within MATCH_WINDOW overlap in more than their names."""
-    if len(left.terms.tokens & right.terms.tokens) < MIN_SHARED_TOKEN_COUNT:
-        return False
-    has_overlap = (
-        is_overlapping(left.terms.tokens, right.terms.tokens)
-        or is_overlapping(left.terms.lead_tokens, right.terms.tokens)
-        or is_overlapping(left.terms.tokens, right.terms.lead_tokens)
-    )
     return (
-        has_overlap
+        len(left.terms.tokens & right.terms.tokens) >= MIN_SHARED_TOKEN_COUNT
         and abs(left.article.published_at - right.article.published_at) <= MATCH_WINDOW
         and has_shared_action(left.terms, right.terms)
-    )
-
-
-def has_shared_action(left: Terms, right: Terms) -> bool:
-    return not left.action_tokens.isdisjoint(right.action_tokens)
-
-
-def is_overlapping(left: frozenset[str], right: frozenset[str]) -> bool:
-    shared_count = len(left & right)
-    return (
-        shared_count >= MIN_SHARED_TOKEN_COUNT
-        and shared_count / min(len(left), len(right)) >= MIN_OVERLAP
+        and (has_lead_overlap(left.terms, right.terms) or has_full_overlap(left.terms, right.terms))
     )
 
 

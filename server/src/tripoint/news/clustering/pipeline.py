@@ -9,7 +9,8 @@ from tripoint.news.articles import Article
 from tripoint.news.clustering.cluster import Cluster, Member
 from tripoint.news.clustering.conflicts import has_conflict
 from tripoint.news.clustering.index import StoryIndex
-from tripoint.news.clustering.matching import can_merge, find_matches, is_overlapping
+from tripoint.news.clustering.matching import can_merge, find_matches
+from tripoint.news.clustering.overlap import has_full_overlap
 from tripoint.news.clustering.terms import Terms
 from tripoint.news.clustering.thresholds import MATCH_WINDOW
 from tripoint.news.clustering.verification import verify_cluster
@@ -109,5 +110,4 @@ def apply_revision(article: Article, revision: Article, now: datetime) -> Articl
 
 
 def is_rewording(previous: Terms, current: Terms) -> bool:
-    is_similar = is_overlapping(previous.tokens, current.tokens)
-    return is_similar and not has_conflict([previous], [current])
+    return has_full_overlap(previous, current) and not has_conflict([previous], [current])

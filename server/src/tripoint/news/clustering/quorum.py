@@ -6,11 +6,12 @@ from datetime import timedelta
 from itertools import combinations, islice
 from statistics import fmean
 
-from tripoint.news.clustering.agreement import is_same_stage, score_agreement
+from tripoint.news.clustering.agreement import estimate_agreement, score_agreement
 from tripoint.news.clustering.cluster import Member
 from tripoint.news.clustering.conflicts import has_conflict, has_other_subject
 from tripoint.news.clustering.index import StoryIndex
-from tripoint.news.clustering.matching import has_shared_action, is_overlapping
+from tripoint.news.clustering.overlap import has_full_overlap, has_shared_action
+from tripoint.news.clustering.stages import is_same_stage, precedes_outcome
 from tripoint.news.clustering.thresholds import MATCH_WINDOW, get_thresholds
 from tripoint.news.clustering.weighting import Weighting
 
@@ -38,8 +39,8 @@ REVISION_ARTICLE_COUNT = 8
 CURRENT_QUORUM_BONUS = 0.03
 """Token rarities drift as the index changes, which must not swap two similar quorums."""
 
-MAX_PAIR_COUNT = 20
-"""The earlier pairs that each article is tried with. Bounds the search in a large cluster."""
+MAX_CANDIDATE_COUNT = 6
+"""The earlier articles that each article is tried with. Bounds the search in a large cluster."""
 
 Origin = set[str | int]
 """An article's owner and reprint group. Independent articles have disjoint origins."""
@@ -86,37 +87,60 @@ def list_possible_quorums(
     members: Sequence[Member], origins: Sequence[Origin], last: int, weighting: Weighting
 ) -> Iterator[Quorum]:
     """Complete `last` with two earlier members, so that each pair is independent and consistent."""
-    nearest = [
+    candidates = (
         other
-        for other in reversed(range(last))
-        if origins[other].isdisjoint(origins[last])
-        and is_consistent(members[other], members[last], weighting)
-    ]
-    quorums = (
-        (first, second, last)
-        for second, first in combinations(nearest, 2)
-        if origins[first].isdisjoint(origins[second])
-        and can_verify([members[first], members[second], members[last]])
-        and is_consistent(members[first], members[second], weighting)
+        for other in rank_earlier_members(members, origins, last)
+        if is_consistent(members[other], members[last], weighting)
     )
-    return islice(quorums, MAX_PAIR_COUNT)
+    return (
+        (first, second, last)
+        for first, second in combinations(sorted(islice(candidates, MAX_CANDIDATE_COUNT)), 2)
+        if origins[first].isdisjoint(origins[second])
+        and is_consistent(members[first], members[second], weighting)
+        and can_verify([members[first], members[second], members[last]])
+    )
+
+
+def rank_earlier_members(
+    members: Sequence[Member], origins: Sequence[Origin], last: int
+) -> list[int]:
+    """Return the member of each other origin that is most like `last`, followed by the rest."""
+    scores = {
+        other: estimate_agreement(members[other], members[last])
+        for other in range(last)
+        if origins[other].isdisjoint(origins[last])
+    }
+    best_members: list[int] = []
+    used_origins: Origin = set()
+    for other in sorted(scores, key=lambda other: -scores[other]):
+        if used_origins.isdisjoint(origins[other]):
+            best_members.append(other)
+            used_origins |= origins[other]
+    return best_members + [other for other in scores if other not in best_members]
 
 
 def can_verify(sources: Sequence[Member]) -> bool:
-    """Require one stage of the event, and two headlines at MIN_OVERLAP on all of their tokens."""
-    token_sets = [source.terms.tokens for source in sources]
-    has_overlap = any(is_overlapping(*pair) for pair in combinations(token_sets, 2))
-    return has_overlap and is_same_stage(sources[0], sources[1:])
+    """Require actions that connect all three, no new outcome, and a full overlap in one pair."""
+    pairs = list(combinations([source.terms for source in sources], 2))
+    return (
+        sum(has_shared_action(*pair) for pair in pairs) >= len(sources) - 1
+        and not precedes_outcome(sources[0], sources[1:])
+        and any(has_full_overlap(*pair) for pair in pairs)
+    )
 
 
 def is_consistent(earlier: Member, later: Member, weighting: Weighting) -> bool:
     left, right = earlier.terms, later.terms
     delay = later.article.published_at - earlier.article.published_at
-    if delay > MATCH_WINDOW or not has_shared_action(left, right) or has_other_subject(left, right):
+    if delay > MATCH_WINDOW or left.is_explainer or right.is_explainer:
         return False
     has_commentary = earlier.is_commentary or later.is_commentary
     min_cosine = MIN_COMMENTARY_COSINE if has_commentary else MIN_PAIR_COSINE
-    return weighting.measure_cosine(left, right) >= min_cosine
+    return (
+        weighting.measure_cosine(left, right) >= min_cosine
+        and is_same_stage(left, right)
+        and not has_other_subject(left, right)
+    )
 
 
 def has_conflicting_pair(members: Sequence[Member], quorum: Quorum) -> bool:

@@ -12,9 +12,7 @@ from tripoint.news.clustering.vocabulary import Claim, Word, load_vocabulary
 
 WORD_PATTERN = re.compile(r"(?:[A-Z]\.){2,}|[^\W\d_]+|\d+(?:[.,]\d+)*")
 INTEGER_PATTERN = re.compile(r"\d+(?:,\d{3})*")
-
-LEAD_TOKEN_COUNT = 5
-"""A headline's first tokens state the event. The rest is often the outlet's own angle."""
+QUESTION_PATTERN = re.compile(r"\?(?!['\"’”])")
 
 LocationKey = tuple[LocationKind, str]
 
@@ -28,18 +26,22 @@ class Terms:
 
     def __init__(self, headline: str, language: str) -> None:
         self._vocabulary = load_vocabulary(language)
+        self._full_text = headline.lower()
         # A routine item has no tokens, so it matches nothing.
-        is_routine = self._vocabulary.routine_pattern.search(headline.lower())
+        is_routine = self._vocabulary.routine_pattern.search(self._full_text)
         self._headline = "" if is_routine else self._vocabulary.framing_pattern.sub("", headline)
         self._mentions = find_mentions(self._headline)
         self._words = self._split_words()
         self.ordered_tokens = list({word.token: None for word in self._words if word.token})
         self.tokens = frozenset(self.ordered_tokens)
-        self.lead_tokens = frozenset(self.ordered_tokens[:LEAD_TOKEN_COUNT])
 
     @cached_property
     def is_preview(self) -> bool:
         return self._vocabulary.preview_pattern.search(self._headline.lower()) is not None
+
+    @cached_property
+    def is_tentative(self) -> bool:
+        return self.is_preview or not self.tokens.isdisjoint(self._vocabulary.tentative_tokens)
 
     @cached_property
     def main_actions(self) -> frozenset[str]:
@@ -57,10 +59,23 @@ class Terms:
         return self._vocabulary.denial_pattern.search(self._headline.lower()) is not None
 
     @cached_property
+    def is_explainer(self) -> bool:
+        match = self._vocabulary.explainer_pattern.search(self._full_text)
+        return match is not None or QUESTION_PATTERN.search(self._full_text) is not None
+
+    @cached_property
     def is_plain_report(self) -> bool:
-        """False for a question, an explainer, a preview, and a list of several events."""
-        is_explainer = self._vocabulary.commentary_pattern.search(self._headline.lower())
-        return not (is_explainer or "?" in self._headline or ";" in self._headline)
+        is_feature = self._vocabulary.commentary_pattern.search(self._full_text)
+        return not (is_feature or self.is_explainer)
+
+    @cached_property
+    def intended_actions(self) -> frozenset[str]:
+        return self.main_actions & self._find_tokens_after(self._vocabulary.intention_pattern)
+
+    @cached_property
+    def completed_actions(self) -> frozenset[str]:
+        inflected_tokens = {word.token for word in self._words if word.is_inflected}
+        return self.main_actions & inflected_tokens - self.intended_actions
 
     @cached_property
     def locations(self) -> set[LocationKey]:
@@ -72,6 +87,15 @@ class Terms:
             if mention.country_code:
                 locations.add((LocationKind.COUNTRY, mention.country_code))
         return locations
+
+    @cached_property
+    def country_codes(self) -> dict[str, str]:
+        """The country of each location token that has one."""
+        return {item.name: item.country_code for item in self._mentions if item.country_code}
+
+    @cached_property
+    def figure_tokens(self) -> frozenset[str]:
+        return frozenset(filter(is_figure, self.tokens))
 
     @cached_property
     def claims(self) -> dict[str, str]:
@@ -89,7 +113,7 @@ class Terms:
 
     @cached_property
     def claim_subjects(self) -> frozenset[str]:
-        """The subjects for which `get_claim_value` has a value."""
+        """What the headline takes a position on. A token without a claim is affirmed."""
         return self.tokens.union(self.claims)
 
     @cached_property
@@ -144,16 +168,19 @@ class Terms:
         return self.tokens - self.entity_tokens - name_prefixes
 
     def find_context(self, name: list[str]) -> tuple[str, str]:
-        """Return the tokens before and after `name`. Each is empty at an end of the headline."""
+        """Return the tokens around `name`: empty at an end of the headline, "0" for any figure."""
         tokens = self._padded_tokens
-        return tokens[tokens.index(name[0]) - 1], tokens[tokens.index(name[-1]) + 1]
+        neighbors = tokens[tokens.index(name[0]) - 1], tokens[tokens.index(name[-1]) + 1]
+        before, after = ("0" if token in self.figure_tokens else token for token in neighbors)
+        return before, after
 
     def find_location(self, token: str) -> Location | None:
         return next((item.location for item in self._mentions if item.name == token), None)
 
-    def get_claim_value(self, subject: str) -> str | None:
-        """A token that is neither negated nor speculative is affirmed."""
-        return self.claims.get(subject, "affirmed" if subject in self.tokens else None)
+    def agrees_with(self, subject: str, value: str) -> bool:
+        """An intended action agrees with a speculative one, because neither has happened."""
+        is_intended = subject in self.intended_actions
+        return value == self.claims.get(subject, "speculative" if is_intended else "affirmed")
 
     @cached_property
     def _padded_tokens(self) -> list[str]:

@@ -12,8 +12,6 @@ MATCH_WINDOW = timedelta(hours=24)
 
 @dataclass(frozen=True)
 class Thresholds:
-    match_cosine: float
-    """Rejects a headline or a pending story that resembles only an outlying member of a story."""
     join_agreement: float
     """The agreement with a verified story's quorum that an article needs to join the story."""
     min_agreement: float
@@ -22,12 +20,8 @@ class Thresholds:
     """Below it, three articles that agree better take over the verification."""
 
 
-QUIET_THRESHOLDS = Thresholds(
-    match_cosine=0.3, join_agreement=-math.inf, min_agreement=0, firm_agreement=0.1
-)
-BUSY_THRESHOLDS = Thresholds(
-    match_cosine=0.35, join_agreement=0.15, min_agreement=0.45, firm_agreement=0.7
-)
+QUIET_THRESHOLDS = Thresholds(join_agreement=-math.inf, min_agreement=0, firm_agreement=0.1)
+BUSY_THRESHOLDS = Thresholds(join_agreement=0.15, min_agreement=0.42, firm_agreement=0.7)
 
 BUSY_CLUSTER_COUNT = 400
 """From this size, an index holds several events for each name, and many are alike by chance."""

@@ -15,6 +15,7 @@ from tripoint.geography.words import is_common_word, normalize_word
 
 VOCABULARY_DIRECTORY = files("tripoint.news") / "data" / "vocabulary"
 MAX_CACHED_WORD_COUNT = 100_000
+NO_MATCH_PATTERN = "(?!)"
 
 Claim = tuple[str, str]
 """A subject and its value. Two headlines conflict if they give one subject different values."""
@@ -24,6 +25,7 @@ class WordLists(BaseModel, extra="forbid"):
     ignored_words: str
     clause_words: str = ""
     phrases: dict[str, str] = {}
+    spellings: dict[str, str] = {}
     synonyms: list[str] = []
     opposites: list[list[str]]
     exclusive_words: list[str] = []
@@ -31,6 +33,7 @@ class WordLists(BaseModel, extra="forbid"):
     outcome_words: str = ""
     toll_words: str = ""
     reaction_words: str = ""
+    tentative_words: str = ""
     negative_words: str = ""
     ambiguous_names: str = ""
     capitalized_words: str = ""
@@ -38,7 +41,9 @@ class WordLists(BaseModel, extra="forbid"):
     negation_patterns: list[str]
     speculation_patterns: list[str]
     denial_patterns: list[str]
-    commentary_patterns: list[str]
+    explainer_patterns: list[str]
+    commentary_patterns: list[str] = []
+    intention_patterns: list[str] = []
     preview_patterns: list[str]
     routine_patterns: list[str]
 
@@ -51,6 +56,7 @@ class Word:
     negated_claims: tuple[Claim, ...] = ()
     is_directed_verb: bool = False
     starts_clause: bool = False
+    is_inflected: bool = False
     is_lowercase: bool = False
     is_capitalized: bool = False
     is_name: bool = False
@@ -60,6 +66,7 @@ class Word:
 class Vocabulary:
     def __init__(self, language: str, lists: WordLists) -> None:
         self._language = language
+        self._spellings = lists.spellings
         self._ignored_lemmas = set(map(self._find_lemma, lists.ignored_words.split()))
         self._directed_stems = set(self._list_stems(lists.directed_verbs))
         self._clause_words = set(lists.clause_words.split())
@@ -71,6 +78,7 @@ class Vocabulary:
         self.outcome_tokens = set(self._list_tokens(lists.outcome_words))
         self.toll_tokens = set(self._list_tokens(lists.toll_words))
         self.reaction_tokens = set(self._list_tokens(lists.reaction_words))
+        self.tentative_tokens = set(self._list_tokens(lists.tentative_words))
         self.negative_tokens = set(self._list_tokens(lists.negative_words))
         self._claims: dict[str, list[Claim]] = defaultdict(list)
         self._negated_claims: dict[str, list[Claim]] = defaultdict(list)
@@ -82,6 +90,8 @@ class Vocabulary:
         self.negation_pattern = compile_alternatives(lists.negation_patterns)
         self.speculation_pattern = compile_alternatives(lists.speculation_patterns)
         self.denial_pattern = compile_alternatives(lists.denial_patterns)
+        self.explainer_pattern = compile_alternatives(lists.explainer_patterns)
+        self.intention_pattern = compile_alternatives(lists.intention_patterns)
         self.commentary_pattern = compile_alternatives(lists.commentary_patterns)
         self.preview_pattern = compile_alternatives(lists.preview_patterns)
         self.routine_pattern = compile_alternatives(lists.routine_patterns)
@@ -118,6 +128,7 @@ class Vocabulary:
             claims=tuple(self._claims.get(stem, ())),
             negated_claims=tuple(self._negated_claims.get(stem, ())),
             is_directed_verb=stem in self._directed_stems,
+            is_inflected=word != self._find_lemma(word),
             is_lowercase=text.islower(),
             is_capitalized=is_capitalized,
             is_name=is_capitalized and can_be_name,
@@ -128,8 +139,11 @@ class Vocabulary:
 
     def _find_stem(self, word: str) -> str:
         """The lemma joins "struck" to "strike", and its stem "evacuation" to "evacuate"."""
+        lemma = normalize_word(self._find_lemma(word))
+        for spelling, pattern in self._spellings.items():
+            lemma = re.sub(pattern, spelling, lemma)
         # A Stemmer is not thread-safe, so none is shared.
-        return str(Stemmer(self._language, 0).stemWord(normalize_word(self._find_lemma(word))))
+        return str(Stemmer(self._language, 0).stemWord(lemma))
 
     def _list_stems(self, words: str) -> list[str]:
         return [self._find_stem(word) for word in words.split()]
@@ -146,7 +160,7 @@ def get_phrase_word(match: re.Match[str]) -> str:
 
 def compile_alternatives(patterns: list[str]) -> re.Pattern[str]:
     """Return a pattern that matches any of `patterns` as whole words of lower-case text."""
-    return re.compile(rf"\b(?:{'|'.join(patterns)})\b")
+    return re.compile(rf"\b(?:{'|'.join(patterns) or NO_MATCH_PATTERN})\b")
 
 
 def list_supported_languages() -> list[str]:

@@ -1,10 +1,8 @@
 """The inverted index of one language's recent stories."""
 
 import math
-from collections import Counter
 from collections.abc import Iterable
 from datetime import datetime
-from itertools import chain
 from uuid import UUID
 
 from tripoint.news.articles import Article
@@ -53,15 +51,18 @@ class StoryIndex:
         cluster = self._clusters_by_article_id.get(article.id)
         return cluster or self._clusters_by_url.get(article.url)
 
-    def find_candidates(self, tokens: Iterable[str], min_shared_count: int) -> list[Cluster]:
-        postings = sorted(
-            filter(None, map(self._clusters_by_token.get, tokens)), key=len, reverse=True
-        )
-        # The longest postings cannot reach `min_shared_count` alone, so they add no candidate.
-        shared_counts = Counter(chain.from_iterable(postings[min_shared_count - 1 :]))
-        for posting in postings[: min_shared_count - 1]:
-            shared_counts.update(posting.intersection(shared_counts))
-        return [cluster for cluster, count in shared_counts.items() if count >= min_shared_count]
+    def find_candidates(self, tokens: Iterable[str], min_shared_count: int) -> set[Cluster]:
+        """Return the clusters that have at least `min_shared_count` of `tokens`."""
+        postings = sorted(filter(None, map(self._clusters_by_token.get, tokens)), key=len)
+        # Entry n holds the clusters that are in more than n of the postings so far.
+        matches: list[set[Cluster]] = [set() for _ in range(min_shared_count)]
+        for position, posting in enumerate(postings):
+            for count in reversed(range(1, min_shared_count)):
+                matches[count] |= matches[count - 1] & posting
+            # The longest postings cannot reach `min_shared_count` alone, so they add no candidate.
+            if len(postings) - position >= min_shared_count:
+                matches[0] |= posting
+        return matches[-1]
 
     def compute_idf(self, tokens: Iterable[str]) -> dict[str, float]:
         """Return the inverse document frequency of each token among the indexed articles."""

@@ -20,6 +20,8 @@ PAYMENT_TITLES = [
     "Novex Play Store adds wallet payments for apps",
 ]
 RELATED_TITLE = "Novex Play Store hosts rival apps"
+ANNOUNCEMENT_TITLE = "Norway set to close northern border crossing"
+COMPLETION_TITLE = "Norway closes northern border crossing"
 
 
 def test_prefers_the_latest_figure():
@@ -46,6 +48,18 @@ def test_ignores_a_later_headline_that_is_less_representative(fields):
     [story] = cluster_articles([*articles, build_test_article(**fields)])
 
     assert choose_headline(story) in FERRY_TITLES
+
+
+@pytest.mark.parametrize(
+    ("report_count", "expected_headline"), [(1, ANNOUNCEMENT_TITLE), (2, COMPLETION_TITLE)]
+)
+def test_announcement_is_replaced_once_two_sources_report_it_done(report_count, expected_headline):
+    announcements = build_test_articles([ANNOUNCEMENT_TITLE] * 3, age_hours=20)
+    reports = build_test_articles([COMPLETION_TITLE] * report_count)
+
+    [story] = cluster_articles([*announcements, *reports])
+
+    assert choose_headline(story) == expected_headline
 
 
 def test_later_rewording_counts_as_a_source():

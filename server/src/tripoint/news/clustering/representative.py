@@ -21,7 +21,10 @@ MIN_HEADLINE_AGREEMENT = 0.45
 """The agreement with the quorum that an article needs to supply the displayed headline."""
 
 MIN_UPDATE_WORDING_SCORE = 0.4
-"""What a headline with a higher toll needs to replace the displayed one, however late it is."""
+"""What a later state of the event needs to replace the displayed headline, however late."""
+
+MIN_COMPLETION_SOURCE_COUNT = 2
+"""One outlet alone often words an announcement as if the action were done."""
 
 MAX_DISPLAYED_LENGTH = 120
 
@@ -53,19 +56,37 @@ def is_report(member: Member, quorum: list[Member], min_agreement: float) -> boo
 
 
 def choose_headline(cluster: Cluster) -> str:
-    representative = choose_representative(cluster)
+    representative = choose_representative(list_reports(cluster, MIN_HEADLINE_AGREEMENT))
+    completions = [member for member in cluster.members if is_completion(member, representative)]
+    sources = count_sources(member.article for member in completions).independent_articles
+    if len(sources) >= MIN_COMPLETION_SOURCE_COUNT:
+        representative = choose_representative(completions)
     updates = [member for member in cluster.members if is_toll_update(member, representative)]
     return max([representative, *updates], key=get_title_order).article.title
 
 
-def choose_representative(cluster: Cluster) -> Member:
-    reports = list_reports(cluster, MIN_HEADLINE_AGREEMENT)
+def choose_representative(reports: list[Member]) -> Member:
     # Reprints would outvote original wordings, and a changed figure is not a deviation.
     wordings = {member.terms.tokens for member in reports}
     token_counts = Counter(token for tokens in wordings for token in tokens if not is_figure(token))
     return max(
         list(filter(is_displayable, reports)) or reports,
         key=lambda member: (measure_centrality(member, token_counts), get_title_order(member)),
+    )
+
+
+def is_completion(member: Member, announcement: Member) -> bool:
+    """Return whether `member` later reports that the same subject did what was announced."""
+    later, earlier = member.terms, announcement.terms
+    return (
+        member.article.published_at > announcement.article.published_at
+        and any(
+            later.find_context([action])[0] == earlier.find_context([action])[0]
+            for action in earlier.intended_actions & later.completed_actions
+        )
+        and not (later.intended_actions or later.is_tentative)
+        and is_displayable(member)
+        and Weighting().measure_cosine(later, earlier) >= MIN_UPDATE_WORDING_SCORE
     )
 
 

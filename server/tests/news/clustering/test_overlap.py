@@ -1,6 +1,6 @@
 import pytest
 
-from tripoint.news.clustering.overlap import has_full_overlap, has_lead_overlap
+from tripoint.news.clustering.overlap import has_full_overlap, has_loose_overlap
 from tripoint.news.clustering.terms import Terms
 
 REPORT = Terms("Judge jails Brenk in France over fraud at state lottery", "en")
@@ -30,7 +30,7 @@ def test_added_fact_lowers_the_overlap(headline):
     assert not has_full_overlap(Terms(headline, "en"), REPORT)
 
 
-def test_lead_overlap_ignores_the_end_of_a_headline():
+def test_loose_overlap_ignores_the_end_of_a_headline():
     terms = Terms("Judge jails disgraced banker Brenk as victims cheer outside courtroom", "en")
 
-    assert has_lead_overlap(terms, REPORT)
+    assert has_loose_overlap(terms, REPORT)

@@ -10,8 +10,7 @@ from tripoint.news.clustering.conflicts import has_conflict
 from tripoint.news.clustering.index import StoryIndex
 from tripoint.news.clustering.overlap import (
     MIN_SHARED_TOKEN_COUNT,
-    has_full_overlap,
-    has_lead_overlap,
+    has_loose_overlap,
     has_shared_action,
 )
 from tripoint.news.clustering.thresholds import MATCH_WINDOW, get_thresholds
@@ -33,7 +32,7 @@ def find_matches(index: StoryIndex, incoming: Cluster) -> list[Cluster]:
         cluster: cosine
         for cluster in index.find_candidates(incoming.token_counts, MIN_SHARED_TOKEN_COUNT)
         if is_concurrent(incoming, cluster)
-        and any(is_similar(incoming.members[0], member) for member in cluster.members)
+        and has_similar_member(cluster, incoming.members[0])
         and (cosine := compute_cosine(index, incoming, cluster)) >= MIN_MATCH_COSINE
         and is_compatible(index, incoming, cluster)
     }
@@ -72,26 +71,31 @@ def is_admitted(index: StoryIndex, incoming: Cluster, story: Cluster) -> bool:
     return agreement >= get_thresholds(index).join_agreement
 
 
-def is_similar(left: Member, right: Member) -> bool:
-    """Return whether two headlines within MATCH_WINDOW overlap in more than their names."""
-    return (
-        len(left.terms.tokens & right.terms.tokens) >= MIN_SHARED_TOKEN_COUNT
-        and abs(left.article.published_at - right.article.published_at) <= MATCH_WINDOW
-        and has_shared_action(left.terms, right.terms)
-        and (has_lead_overlap(left.terms, right.terms) or has_full_overlap(left.terms, right.terms))
+def has_similar_member(cluster: Cluster, incoming: Member) -> bool:
+    """Return whether a headline within MATCH_WINDOW overlaps `incoming` in more than its names."""
+    terms, published_at = incoming.terms, incoming.article.published_at
+    return any(
+        has_shared_action(terms, member.terms)
+        for member in cluster.members
+        if len(terms.tokens & member.terms.tokens) >= MIN_SHARED_TOKEN_COUNT
+        and abs(published_at - member.article.published_at) <= MATCH_WINDOW
+        and has_loose_overlap(terms, member.terms)
     )
 
 
-def compute_centroid(index: StoryIndex, cluster: Cluster) -> dict[str, float]:
-    """Return the unit vector of the token counts, weighted by the square root of IDF."""
-    counts = cluster.token_counts
-    idf = index.compute_idf(counts)
-    weights = [count * math.sqrt(idf[token]) for token, count in counts.items()]
-    norm = math.hypot(*weights)
-    return {token: weight / norm for token, weight in zip(counts, weights, strict=True)}
-
-
 def compute_cosine(index: StoryIndex, left: Cluster, right: Cluster) -> float:
-    left_centroid, right_centroid = compute_centroid(index, left), compute_centroid(index, right)
-    shared_tokens = left_centroid.keys() & right_centroid.keys()
-    return math.fsum(left_centroid[token] * right_centroid[token] for token in shared_tokens)
+    """Compare the centroids: the token counts, weighted by the square root of IDF."""
+    idf = index.compute_idf(left.token_counts.keys() | right.token_counts.keys())
+
+    def compute_dot_product(first: Cluster, second: Cluster) -> float:
+        counts = second.token_counts
+        return math.fsum(
+            [
+                idf[token] * count * counts[token]
+                for token, count in first.token_counts.items()
+                if token in counts
+            ]
+        )
+
+    squared_norms = compute_dot_product(left, left) * compute_dot_product(right, right)
+    return compute_dot_product(left, right) / math.sqrt(squared_norms)

@@ -21,11 +21,13 @@ def has_full_overlap(left: Terms, right: Terms) -> bool:
     )
 
 
-def has_lead_overlap(left: Terms, right: Terms) -> bool:
-    return any(
-        is_repeated(list_compared_tokens(terms, other)[:LEAD_TOKEN_COUNT], other)
-        for terms, other in ((left, right), (right, left))
-    )
+def has_loose_overlap(left: Terms, right: Terms) -> bool:
+    """Like `has_full_overlap`, but the first LEAD_TOKEN_COUNT tokens of a headline are enough."""
+    for terms, other in ((left, right), (right, left)):
+        tokens = list_compared_tokens(terms, other)
+        if is_repeated(tokens[:LEAD_TOKEN_COUNT], other) or is_repeated(tokens, other):
+            return True
+    return False
 
 
 def has_shared_action(left: Terms, right: Terms) -> bool:
@@ -39,14 +41,12 @@ def is_repeated(tokens: Sequence[str], other: Terms) -> bool:
 
 def list_compared_tokens(terms: Terms, other: Terms) -> list[str]:
     """Omit details that `other` lacks: figures, the rest of a name, locations in its countries."""
-    details = terms.figure_tokens.union(
-        *(name for name in terms.names if not other.tokens.isdisjoint(name)),
-        (
-            token
-            for token, code in terms.country_codes.items()
-            if code in other.country_codes.values()
-        ),
-    )
-    return [
-        token for token in terms.ordered_tokens if token in other.tokens or token not in details
-    ]
+    details = set(terms.figure_tokens)
+    for name in terms.names:
+        if not other.tokens.isdisjoint(name):
+            details.update(name)
+    for token, country_code in terms.country_codes.items():
+        if country_code in other.country_codes.values():
+            details.add(token)
+    details -= other.tokens
+    return [token for token in terms.ordered_tokens if token not in details]

@@ -155,15 +155,17 @@ def score_quorum(
     weighting: Weighting,
     cutoff: float,
 ) -> float:
-    """A result below `cutoff` is only an upper bound, which saves a search of the index."""
+    """A result below `cutoff` is only an upper bound, which saves most of the work."""
     sources = [members[position] for position in quorum]
-    scores = [
-        score_agreement(source, [other for other in sources if other is not source], weighting)
-        for source in sources
-    ]
     skipped_count = quorum[-1] + 1 - MIN_SOURCE_COUNT
+    selection_penalty = SELECTION_PENALTY * math.log1p(skipped_count)
+    scores: list[float] = []
+    for source in sources:
+        others = [other for other in sources if other is not source]
+        scores.append(score_agreement(source, others, weighting) - selection_penalty)
+        if scores[-1] + MAX_SCORE_GAP < cutoff:
+            break
     score = min(fmean(scores), min(scores) + MAX_SCORE_GAP)
-    score -= SELECTION_PENALTY * math.log1p(skipped_count)
     if score >= cutoff and is_running_topic(index, sources):
         score -= RUNNING_TOPIC_PENALTY
     return score

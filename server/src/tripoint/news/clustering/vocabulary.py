@@ -83,6 +83,7 @@ class Vocabulary:
         self._claims: dict[str, list[Claim]] = defaultdict(list)
         self._negated_claims: dict[str, list[Claim]] = defaultdict(list)
         self._index_claims(lists)
+        self._any_phrase_pattern = compile_alternatives(list(lists.phrases.values()))
         self._phrase_pattern = compile_alternatives(
             [f"(?P<{word}>(?i:{pattern}))" for word, pattern in lists.phrases.items()]
         )
@@ -99,6 +100,9 @@ class Vocabulary:
 
     def replace_phrases(self, text: str) -> str:
         """Replace each phrase with its one-word equivalent: "turns down" gives "reject"."""
+        # Most headlines have no phrase, and a search without groups is several times faster.
+        if not self._any_phrase_pattern.search(text.lower()):
+            return text
         return self._phrase_pattern.sub(get_phrase_word, text)
 
     def _index_claims(self, lists: WordLists) -> None:

@@ -43,14 +43,15 @@ class Cluster:
     articles: list[Article] = field(init=False)
     first_seen: datetime = field(init=False)
     last_seen: datetime = field(init=False)
-    token_counts: Counter[str] = field(init=False)
+    token_counts: dict[str, int] = field(init=False)
 
     def __post_init__(self) -> None:
         self.articles = [member.article for member in self.members]
         times = [article.published_at for article in self.articles]
         self.first_seen, self.last_seen = min(times), max(times)
         token_sets = [member.terms.tokens for member in self.members]
-        self.token_counts = Counter(chain.from_iterable(token_sets))
+        # Unlike a Counter, a dict of strings is skipped by the garbage collector.
+        self.token_counts = dict(Counter(chain.from_iterable(token_sets)))
 
     @property
     def is_verified(self) -> bool:

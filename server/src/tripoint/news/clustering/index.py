@@ -3,6 +3,7 @@
 import math
 from collections.abc import Iterable
 from datetime import datetime
+from heapq import heappop, heappush
 from uuid import UUID
 
 from tripoint.news.articles import Article
@@ -20,9 +21,11 @@ class StoryIndex:
         self._clusters_by_url: dict[str, Cluster] = {}
         self._clusters_by_token: dict[str, set[Cluster]] = {}
         self._document_frequencies: dict[str, int] = {}
+        self._eviction_queue: list[tuple[datetime, str]] = []
 
     def add_cluster(self, cluster: Cluster) -> None:
         self.clusters[cluster.id] = cluster
+        heappush(self._eviction_queue, (cluster.last_seen, cluster.articles[0].url))
         for article in cluster.articles:
             self._clusters_by_article_id[article.id] = self._clusters_by_url[article.url] = cluster
         for token, count in cluster.token_counts.items():
@@ -41,9 +44,14 @@ class StoryIndex:
 
     def evict_clusters(self, cutoff: datetime) -> list[Cluster]:
         """Remove and return the clusters that have no article after `cutoff`."""
-        evicted = [cluster for cluster in self.clusters.values() if cluster.last_seen <= cutoff]
-        for cluster in evicted:
-            self.remove_cluster(cluster)
+        evicted: list[Cluster] = []
+        while self._eviction_queue and self._eviction_queue[0][0] <= cutoff:
+            _, url = heappop(self._eviction_queue)
+            # An entry is outdated if its cluster has since been replaced or removed.
+            cluster = self._clusters_by_url.get(url)
+            if cluster and cluster.last_seen <= cutoff:
+                self.remove_cluster(cluster)
+                evicted.append(cluster)
         return evicted
 
     def find_cluster(self, article: Article) -> Cluster | None:

@@ -32,7 +32,7 @@ class Terms:
         self._headline = "" if is_routine else self._vocabulary.framing_pattern.sub("", headline)
         self._mentions = find_mentions(self._headline)
         self._words = self._split_words()
-        self.ordered_tokens = list({word.token: None for word in self._words if word.token})
+        self.ordered_tokens = tuple({word.token: None for word in self._words if word.token})
         self.tokens = frozenset(self.ordered_tokens)
 
     @cached_property

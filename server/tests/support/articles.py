@@ -19,6 +19,13 @@ FERRY_TITLES = [
     "Lombok ferry sinks, leaving 4 dead",
 ]
 
+PAYMENT_TITLES = [
+    "Novex Play Store accepts wallet payments for apps",
+    "Wallet payments for apps accepted by Novex Play Store",
+    "Novex Play Store adds wallet payments for apps",
+]
+RELATED_TITLE = "Novex Play Store hosts rival apps"
+
 LOOSE_TITLE = (
     "Lombok ferry sinking: grieving relatives blame operator, inspectors, harbour rules, greed"
 )

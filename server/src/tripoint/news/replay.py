@@ -17,7 +17,7 @@ from tripoint.news.articles import Article, build_article
 from tripoint.news.clustering.cluster import Cluster
 from tripoint.news.clustering.index import StoryIndex
 from tripoint.news.clustering.pipeline import ingest_articles
-from tripoint.news.clustering.representative import count_story_sources
+from tripoint.news.clustering.sources import count_story_sources
 from tripoint.news.feeds import FeedItem, parse_title
 from tripoint.news.links import normalize_link
 from tripoint.news.outlets import Feed, OutletKind, load_feeds

@@ -9,7 +9,8 @@ from tripoint.news.categories import classify_story
 from tripoint.news.clustering.cluster import Cluster
 from tripoint.news.clustering.pipeline import build_member
 from tripoint.news.clustering.quorum import MIN_SOURCE_COUNT
-from tripoint.news.clustering.representative import choose_headline, count_story_sources
+from tripoint.news.clustering.representative import choose_headline
+from tripoint.news.clustering.sources import count_story_sources
 from tripoint.news.independence import Duplicate, count_sources
 from tripoint.news.ranking import compute_rank_score
 from tripoint.news.search import build_search_text

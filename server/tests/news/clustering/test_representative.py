@@ -4,22 +4,15 @@ import pytest
 
 from tests.support.articles import (
     FERRY_TITLES,
-    LOOSE_TITLE,
     NOW,
+    PAYMENT_TITLES,
+    RELATED_TITLE,
     build_test_article,
     build_test_articles,
     cluster_articles,
 )
-from tripoint.news.clustering.pipeline import build_member
-from tripoint.news.clustering.representative import choose_headline, count_story_sources
-from tripoint.news.tables import DuplicateReason
+from tripoint.news.clustering.representative import choose_headline
 
-PAYMENT_TITLES = [
-    "Novex Play Store accepts wallet payments for apps",
-    "Wallet payments for apps accepted by Novex Play Store",
-    "Novex Play Store adds wallet payments for apps",
-]
-RELATED_TITLE = "Novex Play Store hosts rival apps"
 ANNOUNCEMENT_TITLE = "Norway set to close northern border crossing"
 COMPLETION_TITLE = "Norway closes northern border crossing"
 
@@ -62,22 +55,6 @@ def test_announcement_is_replaced_once_two_sources_report_it_done(report_count, 
     assert choose_headline(story) == expected_headline
 
 
-def test_later_rewording_counts_as_a_source():
-    titles = [*PAYMENT_TITLES, "Wallet payments arrive in Novex Play Store"]
-
-    [story] = cluster_articles(build_test_articles(titles))
-
-    assert len(count_story_sources(story).independent_articles) == 4
-
-
-def test_later_article_on_the_same_subject_is_listed_as_related():
-    articles = build_test_articles([*PAYMENT_TITLES, RELATED_TITLE])
-
-    [story] = cluster_articles(articles)
-
-    assert count_story_sources(story).duplicates[articles[-1].id].reason is DuplicateReason.RELATED
-
-
 def test_related_articles_never_supply_the_headline():
     related_titles = [
         f"{RELATED_TITLE} {ending}" for ending in ("soon", "abroad", "free", "early", "")
@@ -95,20 +72,3 @@ def test_shows_a_higher_toll_from_the_next_day():
     [story] = cluster_articles([*articles, update])
 
     assert choose_headline(story) == update.title
-
-
-def test_follow_up_on_the_next_day_is_not_counted():
-    articles = build_test_articles(FERRY_TITLES, age_hours=20)
-
-    [story] = cluster_articles([*articles, build_test_article(LOOSE_TITLE)])
-
-    assert count_story_sources(story).independent_articles == articles
-
-
-def test_stored_article_without_tokens_is_not_counted():
-    [story] = cluster_articles(build_test_articles(FERRY_TITLES))
-    member = build_member(build_test_article("Shocking footage of the moment"), "en")
-
-    source_count = count_story_sources(replace(story, members=[*story.members, member]))
-
-    assert source_count.independent_articles == story.articles

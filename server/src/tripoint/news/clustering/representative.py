@@ -1,58 +1,30 @@
-"""Chooses the headline that a story shows, and the articles that count as its sources."""
+"""Chooses the headline that a story shows."""
 
 import math
 from collections import Counter
 from datetime import datetime
 from uuid import UUID
 
-from tripoint.news.clustering.agreement import score_agreement, score_wording
+from tripoint.news.clustering.agreement import score_wording
 from tripoint.news.clustering.cluster import Cluster, Member
+from tripoint.news.clustering.sources import list_reports
 from tripoint.news.clustering.terms import is_figure
 from tripoint.news.clustering.weighting import Weighting
-from tripoint.news.independence import SourceCount, count_sources
-
-MIN_SOURCE_AGREEMENT = 0.25
-"""The agreement with the quorum that an article needs to count. Below it, it is only related."""
-
-MIN_SHARED_ACTION_COUNT = 2
-"""Names and one other word, such as "talks" or "primary", describe a topic and not an event."""
+from tripoint.news.independence import count_sources
 
 MIN_HEADLINE_AGREEMENT = 0.45
 """The agreement with the quorum that an article needs to supply the displayed headline."""
 
 MIN_UPDATE_WORDING_SCORE = 0.4
-"""What a later state of the event needs to replace the displayed headline, however late."""
+"""What a headline with a higher toll needs to replace the displayed one, however late it is."""
+
+MIN_COMPLETION_COSINE = 0.4
+"""Between an announcement and a report that its action is done."""
 
 MIN_COMPLETION_SOURCE_COUNT = 2
 """One outlet alone often words an announcement as if the action were done."""
 
 MAX_DISPLAYED_LENGTH = 120
-
-
-def count_story_sources(cluster: Cluster) -> SourceCount:
-    source_ids = {member.article.id for member in list_reports(cluster, MIN_SOURCE_AGREEMENT)}
-    related_ids = {article.id for article in cluster.articles} - source_ids
-    return count_sources(cluster.articles, related_ids)
-
-
-def list_reports(cluster: Cluster, min_agreement: float) -> list[Member]:
-    """Return the quorum and the members that agree with it, or all members of a pending story."""
-    quorum = cluster.quorum
-    return [
-        member
-        for member in cluster.members
-        if not quorum or member in quorum or is_report(member, quorum, min_agreement)
-    ]
-
-
-def is_report(member: Member, quorum: list[Member], min_agreement: float) -> bool:
-    actions = member.terms.action_tokens
-    shared_actions = actions & {token for source in quorum for token in source.terms.tokens}
-    # Without rarities, the result does not change with the other stories in the index.
-    return (
-        len(shared_actions) >= min(MIN_SHARED_ACTION_COUNT, len(actions) / 2)
-        and score_agreement(member, quorum, Weighting()) >= min_agreement
-    )
 
 
 def choose_headline(cluster: Cluster) -> str:
@@ -86,7 +58,7 @@ def is_completion(member: Member, announcement: Member) -> bool:
         )
         and not (later.intended_actions or later.is_tentative)
         and is_displayable(member)
-        and Weighting().measure_cosine(later, earlier) >= MIN_UPDATE_WORDING_SCORE
+        and Weighting().measure_cosine(later, earlier) >= MIN_COMPLETION_COSINE
     )
 
 

@@ -60,6 +60,7 @@ class Terms:
 
     @cached_property
     def is_explainer(self) -> bool:
+        """True for a guide, a profile, and a question that does not end a quotation."""
         match = self._vocabulary.explainer_pattern.search(self._full_text)
         return match is not None or QUESTION_PATTERN.search(self._full_text) is not None
 
@@ -74,8 +75,9 @@ class Terms:
 
     @cached_property
     def completed_actions(self) -> frozenset[str]:
+        """Only inflected words count, because "ban" is as often a noun as a verb."""
         inflected_tokens = {word.token for word in self._words if word.is_inflected}
-        return self.main_actions & inflected_tokens - self.intended_actions
+        return (self.main_actions & inflected_tokens) - self.intended_actions
 
     @cached_property
     def locations(self) -> set[LocationKey]:
